@@ -1,0 +1,17 @@
+from dataclasses import dataclass
+from decimal import Decimal
+
+
+@dataclass(frozen=True)
+class ExtractedProduct:
+    """What a product page states. Unknown values are None."""
+
+    title: str | None = None
+    image_url: str | None = None
+    price: Decimal | None = None
+    currency: str | None = None
+    in_stock: bool | None = None
+    prior_price: Decimal | None = None
+    lowest30: Decimal | None = None
+    site_name: str | None = None
+    is_blocked: bool = False
