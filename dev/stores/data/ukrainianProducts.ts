@@ -1,0 +1,120 @@
+import type { ProductDefinition } from '../types';
+
+export const UKRAINIAN_PRODUCTS: Record<string, ProductDefinition[]> = {
+  zelenyidim: [
+    {
+      slug: 'cactus-in-clay-pot',
+      title: 'Cactus in clay pot',
+      photo: 'charles-deluvio-695736',
+      price: 540,
+    },
+    {
+      slug: 'bonsai-tree',
+      title: 'Bonsai tree, 8 years old',
+      photo: 'mark-tegethoff-667351',
+      price: 2100,
+      priorPrice: 2600,
+    },
+    {
+      slug: 'tulips-in-yellow-pot',
+      title: 'Tulips in yellow pot',
+      photo: 'natalia-y-345738',
+      price: 460,
+    },
+    {
+      slug: 'hanging-fern',
+      title: 'Hanging fern',
+      photo: 'alex-rodriguez-santibanez-200278',
+      price: 690,
+      priorPrice: 850,
+    },
+    {
+      slug: 'succulent-set',
+      title: 'Succulents & pots, set of 8',
+      photo: 'annie-spratt-78044',
+      price: 980,
+      priorPrice: 1200,
+    },
+    { slug: 'spiral-cactus', title: 'Spiral cactus', photo: 'caleb-george-536388', price: 1350 },
+    {
+      slug: 'zebra-aloe',
+      title: 'Zebra aloe in white bowl',
+      photo: 'silvia-agrasar-227575',
+      price: 320,
+      priorPrice: 390,
+    },
+    { slug: 'red-orchid', title: 'Red orchid', photo: 'zoltan-kovacs-642412', price: 890 },
+    {
+      slug: 'garden-trowel',
+      title: 'Garden trowel',
+      photo: 'neslihan-gunaydin-3493',
+      price: 240,
+      inStock: false,
+    },
+  ],
+  ihrova: [
+    {
+      slug: 'curved-monitor-34',
+      title: 'Curved monitor 34″',
+      photo: 'alexandru-acea-686569',
+      price: 15999,
+      priorPrice: 18499,
+    },
+    {
+      slug: 'monitor-4k-27',
+      title: '4K monitor 27″',
+      photo: 'daniel-korpai-1302051',
+      price: 12499,
+    },
+    {
+      slug: 'gaming-pc-smaragd',
+      title: 'Gaming PC Smaragd',
+      photo: 'florian-olivo-1166419',
+      price: 52999,
+      priorPrice: 57999,
+    },
+    { slug: 'memory-kit-32', title: 'Memory kit 32 GB', photo: 'liam-briese-1128307', price: 3899 },
+    {
+      slug: 'wireless-mouse',
+      title: 'Wireless mouse Tykha',
+      photo: 'oscar-ivan-esquivel-arteaga-687447',
+      price: 649,
+      priorPrice: 799,
+    },
+    {
+      slug: 'hard-drive-4tb',
+      title: 'Hard drive 4 TB',
+      photo: 'vincent-botta-736919',
+      price: 4299,
+    },
+  ],
+  mandry: [
+    {
+      slug: 'basketball-maidan',
+      title: 'Basketball Maidan, size 7',
+      photo: 'tommy-bebo-600358',
+      price: 890,
+      priorPrice: 1150,
+    },
+    {
+      slug: 'football-pole',
+      title: 'Football Pole, size 5',
+      photo: 'nik-shuliahin-619349',
+      price: 740,
+      priorPrice: 920,
+    },
+    {
+      slug: 'travel-charging-cable',
+      title: 'Travel charging cable, 2 m',
+      photo: 'adam-birkett-239153',
+      price: 260,
+    },
+    {
+      slug: 'travel-tablet-11',
+      title: 'Travel tablet 11″ with stylus',
+      photo: 'kelly-sikkema-685291',
+      price: 16999,
+      priorPrice: 18999,
+    },
+  ],
+};
