@@ -69,8 +69,8 @@ export const POLISH_PRODUCTS: Record<string, ProductDefinition[]> = {
       slug: 'kids-chair-balon',
       title: 'Kids’ chair Balon',
       photo: 'florian-klauer-14840',
-      price: 139,
-      inStock: false,
+      price: 75,
+      priorPrice: 100,
     },
   ],
   kadrfoto: [
