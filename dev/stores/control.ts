@@ -42,7 +42,8 @@ function describeStore(store: Store) {
     url: getStoreUrl(store),
     country: store.country,
     currency: store.currency,
-    catalogFormat: store.catalogFormat ?? null,
+    // The server reads Google's RSS and Atom feeds as one format.
+    catalogFormat: store.catalogFormat?.replace(/_(rss|atom)$/, '') ?? null,
     catalogUrl: catalog ? getStoreUrl(store, catalog.path) : null,
     priceReadable: !store.blocksRobots && store.pageFormat !== 'priceOnRequest',
     publishesLowest30: store.publishesLowest30 ?? false,
