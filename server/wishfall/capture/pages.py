@@ -1,9 +1,8 @@
 """Fetches a product page and extracts it, for previews, daily checks and deals."""
 
-import asyncio
+from concurrent.futures.process import BrokenProcessPool
 from dataclasses import dataclass
 
-from anyio import BrokenWorkerProcess
 from bs4 import UnicodeDammit
 
 from wishfall.capture.errors import FetchError, FetchFailure
@@ -13,8 +12,6 @@ from wishfall.process_pool import run_in_process
 
 MAX_PAGE_BYTES = 10 * 1024 * 1024
 PAGE_TIMEOUT_SECONDS = 9
-# Includes the wait for a free worker process.
-EXTRACTION_TIMEOUT_SECONDS = 30
 
 _HTML_MEDIA_TYPES = ("text/html", "application/xhtml+xml")
 
@@ -48,13 +45,10 @@ async def fetch_product_page(
 
 async def _extract_in_process(document: FetchedDocument) -> ExtractedProduct:
     try:
-        async with asyncio.timeout(EXTRACTION_TIMEOUT_SECONDS):
-            return await run_in_process(
-                _decode_and_extract, document.content, document.charset, document.url
-            )
-    except TimeoutError as error:
-        raise FetchError(FetchFailure.TIMEOUT, document.url) from error
-    except BrokenWorkerProcess as error:
+        return await run_in_process(
+            _decode_and_extract, document.content, document.charset, document.url
+        )
+    except BrokenProcessPool as error:
         raise FetchError(FetchFailure.UNSUPPORTED_CONTENT, document.url) from error
 
 

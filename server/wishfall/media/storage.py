@@ -4,10 +4,9 @@ import asyncio
 import logging
 import secrets
 from collections.abc import Iterable
+from concurrent.futures.process import BrokenProcessPool
 from dataclasses import dataclass
 from pathlib import Path
-
-from anyio import BrokenWorkerProcess
 
 from wishfall.media.images import EncodedPhoto, InvalidImageError, PhotoSize, encode_photo
 from wishfall.process_pool import run_in_process
@@ -40,7 +39,7 @@ class PhotoStorage:
         """Raises `InvalidImageError` for bad `content` and `PhotoStorageError` for a disk fault."""
         try:
             photo = await run_in_process(encode_photo, content)
-        except BrokenWorkerProcess as error:
+        except BrokenProcessPool as error:
             raise InvalidImageError("The image decoder crashed") from error
         return await asyncio.to_thread(self._write_files, photo)
 
