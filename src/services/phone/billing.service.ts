@@ -1,9 +1,10 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import * as iap from 'react-native-iap';
 
 import type { Billing, BillingProduct, Purchase, PurchaseOutcome } from '../platform';
 import { PRO_PRODUCT_IDS } from '../proProducts';
 
+const PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 const PERIODS = ['monthly', 'yearly'] as const;
 const PRODUCT_IDS: string[] = Object.values(PRO_PRODUCT_IDS);
 
@@ -130,9 +131,13 @@ export class StoreBilling implements Billing {
   }
 
   async openManagement(): Promise<void> {
+    // The library's Android deep link needs a product, which another device's purchase lacks.
+    if (Platform.OS === 'android') {
+      await Linking.openURL(PLAY_SUBSCRIPTIONS_URL);
+      return;
+    }
     await this.connect();
-    const [purchase] = await iap.getAvailablePurchases();
-    await iap.deepLinkToSubscriptions({ skuAndroid: purchase?.productId });
+    await iap.deepLinkToSubscriptionsIOS();
   }
 
   private connect(): Promise<void> {
