@@ -161,7 +161,7 @@ test('restores only Pro purchases, also when the password prompt is declined', a
 });
 
 test('unfinished purchases on iOS are the pending transactions', async () => {
-  library.getPendingTransactionsIOS.mockResolvedValue([buildStorePurchase()]);
+  library.getPendingTransactionsIOS.mockResolvedValue([buildStorePurchase() as iap.PurchaseIOS]);
 
   expect(await billing.getUnfinishedPurchases()).toEqual([PURCHASE]);
 });
