@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOffline } from '../libs/hooks/useIsOffline';
+import { createStyles, spacing } from '../libs/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <View style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={18} color="background" />
+      <Text
+        variant="label"
+        color="background"
+        role="status"
+        aria-live="polite"
+        style={styles.message}
+      >
+        {t('offline.banner')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 9,
+    backgroundColor: colors.text,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useIsOffline } from '../libs/hooks/useIsOffline';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+
+type QueryViewProps<Data> = {
+  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Shows a query's data whenever there is some, even stale; otherwise the reason there is none. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (!isOffline && query.error === null) {
+    return skeleton;
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {isOffline ? (
+        <EmptyState
+          icons={['wifi', 'cloud-offline', 'refresh']}
+          title={t('offline.title')}
+          message={t('offline.message')}
+        />
+      ) : (
+        <ErrorState message={t('errors.unknown')} onRetry={query.refetch} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
