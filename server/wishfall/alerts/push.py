@@ -1,0 +1,9 @@
+from typing import Protocol
+
+
+class PushGateway(Protocol):
+    pass
+
+
+class LivePushGateway:
+    pass

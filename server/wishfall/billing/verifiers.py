@@ -1,0 +1,6 @@
+class ReceiptVerifiers:
+    pass
+
+
+def create_receipt_verifiers() -> ReceiptVerifiers:
+    return ReceiptVerifiers()
