@@ -125,35 +125,56 @@ def upgrade() -> None:
     op.create_index(op.f("ix_events_user_id"), "events", ["user_id"], unique=False)
     op.create_table(
         "items",
+        sa.Column("photo_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_width", sa.Integer(), nullable=True),
+        sa.Column("photo_height", sa.Integer(), nullable=True),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(length=300), nullable=False),
-        sa.Column("photo_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("photo_width", sa.Integer(), nullable=True),
-        sa.Column("photo_height", sa.Integer(), nullable=True),
-        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=True),
-        sa.Column("saved_price", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("current_price", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("target_price", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("in_stock", sa.Boolean(), nullable=True),
-        sa.Column("price_tracked", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
             sa.Enum("active", "bought", name="itemstatus", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("bought_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("last_checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=True),
+        sa.Column("saved_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("target_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("price_tracked", sa.Boolean(), nullable=False),
+        sa.Column("current_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("first_observed_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("in_stock", sa.Boolean(), nullable=True),
+        sa.Column("restocked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("discount_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("last_checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("failed_check_count", sa.Integer(), nullable=False),
+        sa.Column("failed_day_count", sa.Integer(), nullable=False),
+        sa.Column("last_failed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("tracking_stopped_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_items_store_id")),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_items_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+        sa.UniqueConstraint("url", "user_id", name=op.f("uq_items_url_user_id")),
     )
-    op.create_index(op.f("ix_items_user_id"), "items", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_items_store_id_next_check_at"),
+        "items",
+        ["store_id", "next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("price_tracked AND status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_items_user_id_status_created_at_id"),
+        "items",
+        ["user_id", "status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "password_resets",
         sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -247,7 +268,12 @@ def downgrade() -> None:
     op.drop_table("store_follows")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")
-    op.drop_index(op.f("ix_items_user_id"), table_name="items")
+    op.drop_index(op.f("ix_items_user_id_status_created_at_id"), table_name="items")
+    op.drop_index(
+        op.f("ix_items_store_id_next_check_at"),
+        table_name="items",
+        postgresql_where=sa.text("price_tracked AND status = 'active'"),
+    )
     op.drop_table("items")
     op.drop_index(op.f("ix_events_user_id"), table_name="events")
     op.drop_table("events")
