@@ -100,6 +100,7 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=True),
         sa.Column("note", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=False),
         sa.Column("slug", sqlmodel.sql.sqltypes.AutoString(length=22), nullable=False),
+        sa.Column("preview_slug", sqlmodel.sql.sqltypes.AutoString(length=22), nullable=False),
         sa.Column("surprise", sa.Boolean(), nullable=False),
         sa.Column(
             "state",
@@ -115,14 +116,21 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_events_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint("preview_slug", name=op.f("uq_events_preview_slug")),
         sa.UniqueConstraint("slug", name=op.f("uq_events_slug")),
     )
-    op.create_index(op.f("ix_events_user_id"), "events", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_user_id_created_at_id"),
+        "events",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "items",
         sa.Column("photo_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -256,9 +264,26 @@ def upgrade() -> None:
         ["item_id", "checked_at"],
         unique=False,
     )
+    op.create_table(
+        "reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_gift_id", sa.Uuid(), nullable=False),
+        sa.Column("guest_name", sqlmodel.sql.sqltypes.AutoString(length=40), nullable=True),
+        sa.Column("guest_token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_gift_id"],
+            ["event_gifts.id"],
+            name=op.f("fk_reservations_event_gift_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reservations")),
+        sa.UniqueConstraint("event_gift_id", name=op.f("uq_reservations_event_gift_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("reservations")
     op.drop_index(op.f("ix_price_points_item_id_checked_at"), table_name="price_points")
     op.drop_table("price_points")
     op.drop_index(op.f("ix_event_gifts_item_id"), table_name="event_gifts")
@@ -275,7 +300,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("price_tracked AND status = 'active'"),
     )
     op.drop_table("items")
-    op.drop_index(op.f("ix_events_user_id"), table_name="events")
+    op.drop_index(op.f("ix_events_user_id_created_at_id"), table_name="events")
     op.drop_table("events")
     op.drop_index(op.f("ix_collections_user_id"), table_name="collections")
     op.drop_table("collections")
