@@ -16,6 +16,7 @@ export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { OptionSheet, type SheetOption } from './OptionSheet';
+export { PagedList } from './PagedList';
 export { Photo, type PhotoSource } from './Photo';
 export { Price } from './Price';
 export { QueryView } from './QueryView';
