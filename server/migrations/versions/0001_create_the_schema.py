@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 import sqlmodel.sql.sqltypes
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0001"
 down_revision: str | None = None
@@ -29,8 +30,35 @@ def upgrade() -> None:
         sa.Column("price_readable", sa.Boolean(), nullable=False),
         sa.Column("catalog_readable", sa.Boolean(), nullable=False),
         sa.Column("publishes_lowest30", sa.Boolean(), nullable=False),
+        sa.Column(
+            "catalog_format",
+            sa.Enum(
+                "shopify",
+                "woocommerce",
+                "shoper",
+                "google",
+                "ceneo",
+                "yml",
+                name="catalogformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("catalog_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("catalog_currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=True),
+        sa.Column("catalog_read_on", sa.Date(), nullable=True),
+        sa.Column("import_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("import_error", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
         sa.UniqueConstraint("domain", name=op.f("uq_stores_domain")),
+    )
+    op.create_index(
+        op.f("ix_stores_import_due_at"),
+        "stores",
+        ["import_due_at"],
+        unique=False,
+        postgresql_where=sa.text("catalog_readable"),
     )
     op.create_table(
         "users",
@@ -76,6 +104,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "catalog_price_histories",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
+        sa.Column("daily_prices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("last_seen_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_catalog_price_histories_store_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("store_id", "url", name=op.f("pk_catalog_price_histories")),
+    )
+    op.create_table(
         "collections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -87,6 +130,50 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_collections")),
     )
     op.create_index(op.f("ix_collections_user_id"), "collections", ["user_id"], unique=False)
+    op.create_table(
+        "deals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(length=300), nullable=False),
+        sa.Column("image_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_width", sa.Integer(), nullable=True),
+        sa.Column("photo_height", sa.Integer(), nullable=True),
+        sa.Column("price", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("old_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
+        sa.Column("lowest30", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column(
+            "lowest_source",
+            sa.Enum("store", "ourData", "none", name="lowestsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("deal_date", sa.Date(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("needs_details", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_deals_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deals")),
+        sa.UniqueConstraint("store_id", "url", name=op.f("uq_deals_store_id_url")),
+    )
+    op.create_index(op.f("ix_deals_expires_at"), "deals", ["expires_at"], unique=False)
+    op.create_index("ix_deals_feed", "deals", ["store_id", "deal_date", "id"], unique=False)
+    op.create_index(
+        "ix_deals_incomplete",
+        "deals",
+        ["store_id", "deal_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("needs_details"),
+    )
+    op.create_index(
+        "ix_deals_verified",
+        "deals",
+        ["store_id", "deal_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("price < lowest30"),
+    )
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -229,6 +316,25 @@ def upgrade() -> None:
         op.f("ix_collection_items_item_id"), "collection_items", ["item_id"], unique=False
     )
     op.create_table(
+        "daily_picks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("pick_date", sa.Date(), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("rank BETWEEN 1 AND 10", name=op.f("ck_daily_picks_rank")),
+        sa.ForeignKeyConstraint(
+            ["deal_id"], ["deals.id"], name=op.f("fk_daily_picks_deal_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_picks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "pick_date", "rank", name=op.f("pk_daily_picks")),
+        sa.UniqueConstraint(
+            "user_id", "pick_date", "deal_id", name=op.f("uq_daily_picks_user_id_pick_date_deal_id")
+        ),
+    )
+    op.create_index(op.f("ix_daily_picks_deal_id"), "daily_picks", ["deal_id"], unique=False)
+    op.create_table(
         "event_gifts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -288,6 +394,8 @@ def downgrade() -> None:
     op.drop_table("price_points")
     op.drop_index(op.f("ix_event_gifts_item_id"), table_name="event_gifts")
     op.drop_table("event_gifts")
+    op.drop_index(op.f("ix_daily_picks_deal_id"), table_name="daily_picks")
+    op.drop_table("daily_picks")
     op.drop_index(op.f("ix_collection_items_item_id"), table_name="collection_items")
     op.drop_table("collection_items")
     op.drop_table("store_follows")
@@ -302,10 +410,25 @@ def downgrade() -> None:
     op.drop_table("items")
     op.drop_index(op.f("ix_events_user_id_created_at_id"), table_name="events")
     op.drop_table("events")
+    op.drop_index(
+        "ix_deals_verified", table_name="deals", postgresql_where=sa.text("price < lowest30")
+    )
+    op.drop_index(
+        "ix_deals_incomplete", table_name="deals", postgresql_where=sa.text("needs_details")
+    )
+    op.drop_index("ix_deals_feed", table_name="deals")
+    op.drop_index(op.f("ix_deals_expires_at"), table_name="deals")
+    op.drop_table("deals")
     op.drop_index(op.f("ix_collections_user_id"), table_name="collections")
     op.drop_table("collections")
+    op.drop_table("catalog_price_histories")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_index(
+        op.f("ix_stores_import_due_at"),
+        table_name="stores",
+        postgresql_where=sa.text("catalog_readable"),
+    )
     op.drop_table("stores")
     op.drop_table("rate_limit_windows")

@@ -1,9 +1,12 @@
+from uuid import UUID
+
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from wishfall.capture.urls import get_store_domain
-from wishfall.stores.models import Store
+from wishfall.stores.models import Store, StoreFollow
 
 
 async def get_or_create_store(session: AsyncSession, url: str, name: str | None = None) -> Store:
@@ -12,3 +15,17 @@ async def get_or_create_store(session: AsyncSession, url: str, name: str | None 
     new_store = Store(name=name or domain, domain=domain)
     await session.exec(insert(Store).values(new_store.model_dump()).on_conflict_do_nothing())
     return (await session.exec(select(Store).where(Store.domain == domain))).one()
+
+
+def select_visible_store_ids(user_id: UUID) -> SelectOfScalar[UUID]:
+    """Select the stores whose deals the user sees: followed, not hidden, and still read."""
+    return (
+        select(StoreFollow.store_id)
+        .join(Store)
+        .where(
+            StoreFollow.user_id == user_id,
+            col(StoreFollow.followed),
+            ~col(StoreFollow.hidden),
+            col(Store.catalog_readable),
+        )
+    )

@@ -1,0 +1,1 @@
+"""One module per catalog format, each with `fetch_records` and `parse_record`."""
