@@ -298,6 +298,55 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "store_id", name=op.f("pk_store_follows")),
     )
     op.create_table(
+        "store_leases",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_store_leases_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", name=op.f("pk_store_leases")),
+    )
+    op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("drop", "discount", "restock", name="alertkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("old_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("new_price", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
+        sa.Column("reached_target_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_alerts_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint("item_id", "kind", "day", name=op.f("uq_alerts_item_id_kind_day")),
+    )
+    op.create_index(
+        "ix_alerts_unread",
+        "alerts",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_alerts_user_id_created_at_id"),
+        "alerts",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "collection_items",
         sa.Column("collection_id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
@@ -355,8 +404,8 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("price", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
-        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=True),
+        sa.Column("in_stock", sa.Boolean(), nullable=True),
         sa.Column("discount_confirmed", sa.Boolean(), nullable=False),
         sa.Column("checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -398,6 +447,12 @@ def downgrade() -> None:
     op.drop_table("daily_picks")
     op.drop_index(op.f("ix_collection_items_item_id"), table_name="collection_items")
     op.drop_table("collection_items")
+    op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
+    op.drop_index(
+        "ix_alerts_unread", table_name="alerts", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_table("alerts")
+    op.drop_table("store_leases")
     op.drop_table("store_follows")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")

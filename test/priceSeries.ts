@@ -1,0 +1,23 @@
+import {
+  buildSeries,
+  DAY_MS,
+  type ObservedChange,
+  type PriceSeries,
+} from '../src/screens/ItemDetail/chart/priceSeries';
+
+/** `day` counts from the epoch. */
+export function createChange(day: number, price: number | null, inStock = true): ObservedChange {
+  return {
+    checkedAt: new Date(day * DAY_MS).toISOString(),
+    price: price?.toFixed(2) ?? null,
+    inStock,
+  };
+}
+
+export function buildTestSeries(changes: ObservedChange[], endDay: number): PriceSeries {
+  const series = buildSeries(changes, endDay * DAY_MS);
+  if (!series) {
+    throw new Error('changes must contain at least one price');
+  }
+  return series;
+}
