@@ -1,0 +1,3 @@
+<resources>
+  <color name="background">#1B1B1C</color>
+</resources>
