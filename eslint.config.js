@@ -24,4 +24,9 @@ module.exports = [
       ],
     },
   },
+  {
+    // The scripts of the server's web pages; tsc checks their globals against the DOM types.
+    files: ['server/**/static/**/*.js'],
+    rules: { 'no-undef': 'off' },
+  },
 ];

@@ -8,7 +8,7 @@ import typer
 
 from dev.databases import create_database_if_missing, drop_database, run_alembic
 from dev.dependencies import open_dev_context
-from dev.seed.accounts import is_seeded, seed_accounts
+from dev.seed.accounts import delete_seeded_accounts, is_seeded, seed_accounts
 from dev.seed.deals import seed_deals, seed_stores
 from dev.seed.events import seed_events
 from dev.seed.items import seed_items
@@ -23,8 +23,13 @@ async def seed_once() -> None:
         if await is_seeded(context):
             return
         print("Seeding the demo data...", flush=True)
-        for seed_step in SEED_STEPS:
-            await seed_step(context)
+        try:
+            for seed_step in SEED_STEPS:
+                await seed_step(context)
+        except BaseException:
+            # Without its accounts a partial seed does not count as seeded, so the next run retries.
+            await delete_seeded_accounts(context)
+            raise
 
 
 def prepare_database(

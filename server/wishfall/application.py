@@ -24,6 +24,7 @@ from wishfall.logs import AccessLogMiddleware
 from wishfall.media.router import router as media_router
 from wishfall.moderation.router import router as moderation_router
 from wishfall.privacy.router import router as privacy_router
+from wishfall.process_pool import shut_down_process_pool
 from wishfall.statistics.router import router as statistics_router
 from wishfall.stores.router import router as stores_router
 from wishfall.tracking.router import router as tracking_router
@@ -51,9 +52,10 @@ ROUTERS = [
 
 
 @asynccontextmanager
-async def close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def release_resources_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
     async with aclosing(app.state.context):
         yield
+    shut_down_process_pool()
 
 
 def create_routes() -> FastAPI:
@@ -61,7 +63,7 @@ def create_routes() -> FastAPI:
     app = FastAPI(
         title="Wishfall",
         version="1.0.0",
-        lifespan=close_context_on_shutdown,
+        lifespan=release_resources_on_shutdown,
         # The interactive documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

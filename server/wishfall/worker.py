@@ -15,6 +15,7 @@ from wishfall.config import Settings, load_settings
 from wishfall.context import AppContext, Dependencies, create_production_dependencies
 from wishfall.deals import jobs as deal_jobs
 from wishfall.logs import configure_logging
+from wishfall.process_pool import shut_down_process_pool
 from wishfall.rate_limits import jobs as rate_limit_jobs
 from wishfall.tracking import jobs as tracking_jobs
 
@@ -45,6 +46,7 @@ async def run_worker(settings: Settings, dependencies: Dependencies) -> None:
         logger.info("Worker started with %d jobs", len(scheduler.get_jobs()))
         await wait_for_stop_signal()
         scheduler.shutdown()
+    shut_down_process_pool()
 
 
 if __name__ == "__main__":

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Depends
 
-from wishfall.accounts import password_reset, service, sessions
+from wishfall.accounts import password_reset, reset_page, service, sessions
 from wishfall.accounts.authentication import CurrentUser
 from wishfall.accounts.schemas import (
     Account,
@@ -15,6 +15,7 @@ from wishfall.accounts.throttling import limit_attempts_per_address
 from wishfall.context import ContextDep, SessionDep
 
 router = APIRouter(tags=["accounts"])
+router.include_router(reset_page.router)
 
 ADDRESS_LIMIT = Depends(limit_attempts_per_address)
 
