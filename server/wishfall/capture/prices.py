@@ -4,100 +4,39 @@ import re
 from dataclasses import dataclass
 from decimal import Decimal
 
-# A symbol that several countries share maps to each of its currencies, the most common first.
-_CURRENCIES_BY_SYMBOL = {
-    "€": "EUR",
-    "euro": "EUR",
-    "£": "GBP EGP",
-    "$": "USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU",
-    "us$": "USD",
-    "us $": "USD",
-    "c$": "CAD",
-    "ca$": "CAD",
-    "cdn$": "CAD",
-    "a$": "AUD",
-    "au$": "AUD",
-    "au $": "AUD",
-    "nz$": "NZD",
-    "s$": "SGD",
-    "hk$": "HKD",
-    "nt$": "TWD",
-    "mx$": "MXN",
-    "r$": "BRL",
-    "zł": "PLN",
-    "zl": "PLN",
-    "₴": "UAH",
-    "грн": "UAH",
-    "гривень": "UAH",
-    "₽": "RUB",
-    "руб": "RUB BYN",
-    "р.": "RUB BYN",
-    "₸": "KZT",
-    "тг": "KZT",
-    "kč": "CZK",
-    "ft": "HUF",
-    "lei": "RON MDL",
-    "лв": "BGN",
-    "kn": "HRK",
-    "kr": "SEK NOK DKK ISK",
-    "₺": "TRY",
-    "tl": "TRY",
-    "₾": "GEL",
-    "₪": "ILS",
-    "₹": "INR",
-    "rs": "INR PKR LKR NPR",
-    "¥": "JPY CNY",
-    "￥": "JPY CNY",
-    "円": "JPY",
-    "元": "CNY TWD",
-    "₩": "KRW",
-    "원": "KRW",
-    "₫": "VND",
-    "฿": "THB",
-    "₱": "PHP",
-    "₦": "NGN",
-    "rp": "IDR",
-    "rm": "MYR",
-    "ر.س": "SAR",
-    "د.إ": "AED",
-}
-_CURRENCY_CODES = {
-    *" ".join(_CURRENCIES_BY_SYMBOL.values()).split(),
-    *("CHF", "RSD", "ZAR", "PEN", "QAR", "AZN", "AMD", "UZS", "MAD", "KES"),
-}
-# Also a processor brand, so `AMD 7600` is not a price.
-_CODES_EXCLUDED_FROM_TEXT = {"AMD", "PEN", "MAD", "GEL", "TRY", "COP", "PHP"}
-
-
-def _build_symbol_pattern() -> str:
-    symbols = [*_CURRENCIES_BY_SYMBOL, *(_CURRENCY_CODES - _CODES_EXCLUDED_FROM_TEXT)]
-    words = sorted((symbol for symbol in symbols if len(symbol) > 1), key=len, reverse=True)
-    signs = "".join(symbol for symbol in symbols if len(symbol) == 1)
-    alternatives = "|".join(map(re.escape, words))
-    return rf"(?:(?<![^\W\d])(?:{alternatives})(?![^\W\d])|[{re.escape(signs)}])"
-
-
-_SYMBOL = re.compile(_build_symbol_pattern(), re.IGNORECASE)
-_SYMBOL_AFTER_AMOUNT = re.compile(rf"(?:[.,][-–—]{{1,2}})?\s*({_SYMBOL.pattern})", re.IGNORECASE)
-_SYMBOL_BEFORE_AMOUNT = re.compile(rf"({_SYMBOL.pattern})[.:]?\s*$", re.IGNORECASE)
-_MAX_SYMBOL_DISTANCE = 10
+from wishfall.capture.currencies import CURRENCY_SYMBOL, get_currencies
 
 _NUMBER = re.compile(
     r"""
-    (?<!\d)
+    (?=[\d.]) (?<!\d) (?<!\d[.,])
     (?:
         (?P<integer>
-            [1-9]\d{0,2} (?P<group>[\s'’.,]) \d{3} (?:(?P=group)\d{3}){0,4} (?!\d)  # 1 299
-          | [1-9]\d? (?:,\d{2}){1,4} ,\d{3} (?!\d)                                  # 1,29,999
+            [1-9]\d{0,2} (?P<group>[^\S\n]|['’.,]) \d{3} (?:(?P=group)\d{3}){0,4} (?!\d)  # 1 299
+          | [1-9]\d? (?:,\d{2}){1,4} ,\d{3} (?!\d)                                     # 1,29,999
           | \d{1,15} (?!\d)
         )
-        (?: (?:[.,] | [.,€]\s(?=\d\d(?!\d|[.,]\d)) | €(?=\d\d\b)) (?P<fraction>\d+) )?
-      | (?<![^\W\d]) \. (?P<bare_fraction>\d\d) (?![\d.,])                          # $.75
+        (?:
+            (?: [.,]
+              | [.,]\  (?=\d\d(?![.,]?\d))                                             # 119. 95
+              | €\ ? (?=\d\d$)                                                         # 35€ 99
+            )
+            (?P<fraction>\d+)
+        )?
+      | (?<!\w) \. (?P<bare_fraction>\d\d) (?![\d.,])                                  # $.75
     )
     """,
-    re.VERBOSE,
+    re.VERBOSE | re.MULTILINE,
 )
-_NOT_AN_AMOUNT_SUFFIX = re.compile(r"\s?%|[.,]\d")
+_PERCENT_OR_DATE_SUFFIX = re.compile(r"\s?%|[.,]\d")
+
+_MAX_SYMBOL_GAP = 6
+_MAX_SYMBOL_LENGTH = 8
+_GAP = rf"(?P<gap>\s{{0,{_MAX_SYMBOL_GAP}}})"
+_SYMBOL = rf"(?P<symbol>{CURRENCY_SYMBOL.pattern})"
+_SYMBOL_BEFORE_AMOUNT = re.compile(rf"{_SYMBOL}[.:]?{_GAP}\Z", re.IGNORECASE)
+_SYMBOL_AFTER_AMOUNT = re.compile(rf"(?:[.,][-–—]{{1,2}})?{_GAP}{_SYMBOL}", re.IGNORECASE)
+_GAP_BEFORE_DIGIT = re.compile(rf"{_GAP}\d")
+_RANGE_SEPARATOR = re.compile(r"\s*(?:[-–—]|to|do|до|bis)\s*")
 
 
 @dataclass(frozen=True)
@@ -114,7 +53,7 @@ def find_amounts(text: str) -> list[PriceMatch]:
     """Return the numbers of `text` in order, except percentages and dates."""
     matches: list[PriceMatch] = []
     for number in _NUMBER.finditer(text):
-        if not _NOT_AN_AMOUNT_SUFFIX.match(text, number.end()):
+        if not _PERCENT_OR_DATE_SUFFIX.match(text, number.end()):
             previous_end = matches[-1].end if matches else 0
             matches.append(_attach_symbol(number, previous_end))
     return matches
@@ -123,26 +62,24 @@ def find_amounts(text: str) -> list[PriceMatch]:
 def parse_amount(text: str) -> Decimal | None:
     """Return the first amount with a currency symbol in `text`, or else the first number.
 
-    A separator before exactly three digits groups thousands: `1.226 €` is 1226.
+    A separator before exactly three digits groups thousands: `1.226 €` is 1226. A range gives
+    its lower bound.
     """
     matches = find_amounts(text)
-    match = max(matches, key=lambda candidate: candidate.symbol is not None, default=None)
-    return match.amount if match else None
+    if not matches:
+        return None
+    index = next((index for index, match in enumerate(matches) if match.symbol), 0)
+    if index > 0 and _RANGE_SEPARATOR.fullmatch(text, matches[index - 1].end, matches[index].start):
+        is_ascending = matches[index - 1].amount < matches[index].amount
+        return matches[index - 1 if is_ascending else index].amount
+    return matches[index].amount
 
 
-def parse_currency(text: str, local_currency: str | None = None) -> str | None:
-    """Return the ISO 4217 code that `text` names, or None.
-
-    `local_currency` decides between the currencies of a shared symbol such as `$` or `kr`.
-    """
-    if (code := text.strip().upper()) in _CURRENCY_CODES:
-        return code
-    symbols = [symbol.lower() for symbol in _SYMBOL.findall(text)]
-    for symbol in symbols:
-        if symbol.upper() in _CURRENCY_CODES:
-            return symbol.upper()
-    currencies = _CURRENCIES_BY_SYMBOL.get(symbols[0], "").split() if symbols else []
-    return local_currency if local_currency in currencies else next(iter(currencies), None)
+def parse_currency(text: str) -> str | None:
+    """Return the ISO 4217 code that `text` names. The least ambiguous symbol wins: `$5 CAD`."""
+    symbols = [text.strip(), *CURRENCY_SYMBOL.findall(text)]
+    candidates = [currencies for symbol in symbols if (currencies := get_currencies(symbol))]
+    return min(candidates, key=len)[0] if candidates else None
 
 
 def _attach_symbol(number: re.Match[str], previous_end: int) -> PriceMatch:
@@ -150,12 +87,29 @@ def _attach_symbol(number: re.Match[str], previous_end: int) -> PriceMatch:
     start, end = number.span()
     if "€" in number[0]:
         return PriceMatch(amount, "€", start, end)
-    search_start = max(previous_end, start - _MAX_SYMBOL_DISTANCE)
-    if before := _SYMBOL_BEFORE_AMOUNT.search(text, search_start, start):
-        return PriceMatch(amount, before[1], before.start(), end)
-    if after := _SYMBOL_AFTER_AMOUNT.match(text, end):
-        return PriceMatch(amount, after[1], start, after.end())
+    search_start = max(previous_end, start - _MAX_SYMBOL_GAP - _MAX_SYMBOL_LENGTH)
+    before = _SYMBOL_BEFORE_AMOUNT.search(text, search_start, start)
+    after = _SYMBOL_AFTER_AMOUNT.match(text, end)
+    if after and _is_nearer_to_next_number(after):
+        after = None
+    if before and after and _is_more_specific(after["symbol"], before["symbol"]):
+        return PriceMatch(amount, after["symbol"], before.start(), after.end())
+    if after and (before is None or len(after["gap"]) < len(before["gap"])):
+        return PriceMatch(amount, after["symbol"], start, after.end())
+    if before:
+        return PriceMatch(amount, before["symbol"], before.start(), end)
     return PriceMatch(amount, None, start, end)
+
+
+def _is_nearer_to_next_number(symbol: re.Match[str]) -> bool:
+    """In `size 42 $35` the symbol belongs to 35."""
+    following = _GAP_BEFORE_DIGIT.match(symbol.string, symbol.end())
+    return following is not None and len(following["gap"]) < len(symbol["gap"])
+
+
+def _is_more_specific(symbol: str, other_symbol: str) -> bool:
+    """In `$35 CAD` the code narrows the sign."""
+    return set(get_currencies(symbol)) < set(get_currencies(other_symbol))
 
 
 def _convert_to_decimal(number: re.Match[str]) -> Decimal:

@@ -15,3 +15,26 @@ class ExtractedProduct:
     lowest30: Decimal | None = None
     site_name: str | None = None
     is_blocked: bool = False
+
+
+@dataclass(frozen=True)
+class Offer:
+    """The terms of one variant. `url` and `identifiers` link it to the URL that selects it."""
+
+    price: Decimal | None = None
+    currency: str | None = None
+    in_stock: bool | None = None
+    prior_price: Decimal | None = None
+    url: str | None = None
+    identifiers: tuple[str, ...] = ()
+    name: str | None = None
+    image_url: str | None = None
+
+
+@dataclass(frozen=True)
+class MarkupProduct:
+    """The main product as one machine-readable source describes it."""
+
+    name: str | None = None
+    image_url: str | None = None
+    offers: tuple[Offer, ...] = ()

@@ -1,0 +1,124 @@
+"""Reconciles the prices in a page's markup with the prices that it shows."""
+
+from dataclasses import dataclass
+from decimal import ROUND_HALF_UP, Decimal
+
+from wishfall.capture.currencies import get_currencies
+from wishfall.capture.extraction.models import Offer
+from wishfall.capture.extraction.page import Page
+from wishfall.capture.extraction.variants import OfferSelection
+from wishfall.capture.extraction.visible.lowest_price import find_lowest30
+from wishfall.capture.extraction.visible.models import PriceRole, VisiblePrice
+from wishfall.capture.extraction.visible.prices import are_paired, find_main_price
+
+_CENT = Decimal("0.01")
+_MAX_PRICE = Decimal(10) ** 10
+# Markup in minor units, and markup whose thousands separator reads as a decimal point.
+_SCALE_ERRORS = (Decimal("0.01"), Decimal(1000))
+# A shown price this close to an unshown markup price differs by a reduction or by tax.
+_MIN_CORRECTION_RATIO = Decimal("0.5")
+_MAX_CORRECTION_RATIO = Decimal("1.3")
+_MAX_CORRECTION_DISTANCE = 20
+_MISLEADING_ROLES = frozenset({PriceRole.PRIOR, PriceRole.NET, PriceRole.CONDITIONAL})
+
+
+@dataclass(frozen=True)
+class Pricing:
+    price: Decimal | None = None
+    currency: str | None = None
+    prior_price: Decimal | None = None
+    lowest30: Decimal | None = None
+
+
+def choose_pricing(
+    selection: OfferSelection, visible_prices: list[VisiblePrice], page: Page
+) -> Pricing:
+    price = _round_amount(_choose_amount(selection, visible_prices))
+    if price is None:
+        return Pricing()
+    shown_prices = [
+        entry for entry in visible_prices if entry.amount == price and entry.role.is_payable
+    ]
+    offers = selection.offers
+    matching_offers = [offer for offer in offers if _round_amount(offer.price) == price]
+    describes_price = bool(shown_prices) or not selection.is_variant
+    return Pricing(
+        price=price,
+        currency=_choose_currency([*matching_offers, *offers], shown_prices, visible_prices, page),
+        prior_price=_choose_prior_price(price, matching_offers, shown_prices, visible_prices),
+        lowest30=_round_amount(find_lowest30(visible_prices, price)) if describes_price else None,
+    )
+
+
+def _choose_amount(selection: OfferSelection, visible_prices: list[VisiblePrice]) -> Decimal | None:
+    """Prefer a markup price that the page shows, then a shown price that corrects the markup."""
+    amounts = [offer.price for offer in selection.offers if offer.price]
+    main_price = find_main_price(visible_prices)
+    if not amounts:
+        return main_price.amount if main_price else None
+    if main_price is None:
+        return amounts[0]
+    rounded_amounts = set(map(_round_amount, amounts))
+    for entry in [main_price, *visible_prices]:
+        if entry.role.is_payable and entry.amount in rounded_amounts:
+            return entry.amount
+    # Server-rendered text often describes the default variant instead of the selected one.
+    is_corrected = not selection.is_variant and _is_corrected_by(
+        amounts[0], main_price, visible_prices
+    )
+    return main_price.amount if is_corrected else amounts[0]
+
+
+def _is_corrected_by(
+    amount: Decimal, main_price: VisiblePrice, visible_prices: list[VisiblePrice]
+) -> bool:
+    """Tell whether the page shows that a markup `amount` is not what a shopper pays."""
+    if any(amount * scale == main_price.amount for scale in _SCALE_ERRORS):
+        return True
+    if roles := {entry.role for entry in visible_prices if entry.amount == _round_amount(amount)}:
+        return not roles.isdisjoint(_MISLEADING_ROLES)
+    return (
+        main_price.role is PriceRole.CURRENT
+        and main_price.symbol is not None
+        and 0 <= main_price.distance <= _MAX_CORRECTION_DISTANCE
+        and _MIN_CORRECTION_RATIO <= main_price.amount / amount <= _MAX_CORRECTION_RATIO
+    )
+
+
+def _choose_currency(
+    offers: list[Offer],
+    shown_prices: list[VisiblePrice],
+    visible_prices: list[VisiblePrice],
+    page: Page,
+) -> str | None:
+    """The symbol beside the price outranks markup, which decides what `$` or `kr` means."""
+    declared = next((offer.currency for offer in offers if offer.currency), None)
+    symbol_owners = shown_prices if declared else [*shown_prices, *visible_prices]
+    candidates = [get_currencies(entry.symbol) for entry in symbol_owners if entry.symbol]
+    if not candidates:
+        return declared
+    preferences = [declared, *page.local_currencies]
+    return next((code for code in preferences if code in candidates[0]), candidates[0][0])
+
+
+def _choose_prior_price(
+    price: Decimal,
+    matching_offers: list[Offer],
+    shown_prices: list[VisiblePrice],
+    visible_prices: list[VisiblePrice],
+) -> Decimal | None:
+    visible_amounts = [
+        entry.amount
+        for entry in visible_prices
+        if entry.role is PriceRole.PRIOR and any(are_paired(entry, shown) for shown in shown_prices)
+    ]
+    amounts = map(
+        _round_amount, [*(offer.prior_price for offer in matching_offers), *visible_amounts]
+    )
+    return next((amount for amount in amounts if amount and amount > price), None)
+
+
+def _round_amount(amount: Decimal | None) -> Decimal | None:
+    if amount is None or not _CENT <= amount < _MAX_PRICE:
+        return None
+    return amount.quantize(_CENT, ROUND_HALF_UP)

@@ -1,0 +1,1 @@
+"""Readers of what a shopper sees around the product's heading."""
