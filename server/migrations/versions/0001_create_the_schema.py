@@ -11,6 +11,27 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "daily_counts",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "counter",
+            sa.Enum(
+                "app_opened",
+                "item_saved",
+                "item_bought",
+                "deal_opened",
+                "event_published",
+                "paywall_opened",
+                name="usagecounter",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("day", "counter", name=op.f("pk_daily_counts")),
+    )
+    op.create_table(
         "rate_limit_windows",
         sa.Column("key_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -308,6 +329,53 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", name=op.f("pk_store_leases")),
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="appstore", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("store_identifier", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "environment",
+            sa.Enum("production", "sandbox", name="storeenvironment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("product_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("monthly", "yearly", name="billingperiod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "inactive",
+                "replaced",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_refresh_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "store", "store_identifier", name=op.f("uq_subscriptions_store_store_identifier")
+        ),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_refresh_at"), "subscriptions", ["next_refresh_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -452,6 +520,9 @@ def downgrade() -> None:
         "ix_alerts_unread", table_name="alerts", postgresql_where=sa.text("read_at IS NULL")
     )
     op.drop_table("alerts")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_refresh_at"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_table("store_leases")
     op.drop_table("store_follows")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
@@ -487,3 +558,4 @@ def downgrade() -> None:
     )
     op.drop_table("stores")
     op.drop_table("rate_limit_windows")
+    op.drop_table("daily_counts")

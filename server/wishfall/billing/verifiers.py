@@ -1,6 +1,0 @@
-class ReceiptVerifiers:
-    pass
-
-
-def create_receipt_verifiers() -> ReceiptVerifiers:
-    return ReceiptVerifiers()
