@@ -1,7 +1,7 @@
 from decimal import Decimal
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from wishfall.alerts.models import AlertKind
@@ -11,7 +11,6 @@ from wishfall.tracking.observations import PriceObservation
 prices = st.decimals(min_value="0.01", max_value="1000000", places=2)
 stock_states = st.sampled_from([True, False, None])
 observations = st.builds(PriceObservation, prices, st.just("PLN"), stock_states, st.none() | prices)
-seeded = settings(derandomize=True, deadline=None)
 
 
 def observe(price, **fields):
@@ -48,7 +47,7 @@ def test_drop_needs_one_percent_or_one_currency_unit(old_price, new_price, expec
 
 def test_drop_carries_the_previous_and_the_new_price():
     assert detect_between(observe(90), observe(80)) == [
-        DetectedAlert(AlertKind.DROP, Decimal(90), Decimal(80))
+        DetectedAlert(AlertKind.DROP, Decimal(90), Decimal(80), "PLN")
     ]
 
 
@@ -68,7 +67,7 @@ def test_only_the_drop_that_reaches_the_target_names_it(old_price, new_price, ex
 
 def test_discount_carries_the_published_prior_price():
     assert detect_between(observe(100), observe(100, prior_price=Decimal(130))) == [
-        DetectedAlert(AlertKind.DISCOUNT, Decimal(130), Decimal(100))
+        DetectedAlert(AlertKind.DISCOUNT, Decimal(130), Decimal(100), "PLN")
     ]
 
 
@@ -78,7 +77,6 @@ def test_prior_price_that_is_not_higher_is_no_discount(prior_price):
 
 
 @given(before=stock_states, after=stock_states)
-@seeded
 def test_restock_is_only_false_to_true(before, after):
     alerts = detect_between(observe(100, in_stock=before), observe(100, in_stock=after))
 
@@ -91,19 +89,16 @@ def test_priceless_page_raises_no_alert():
 
 
 @given(observation=observations)
-@seeded
 def test_repeated_observation_raises_no_alert(observation):
     assert detect_between(observation, observation) == []
 
 
 @given(observation=observations)
-@seeded
 def test_another_currency_raises_no_alert(observation):
     assert detect_alerts(ObservedState(Decimal(400), "EUR", in_stock=False), observation) == []
 
 
 @given(first=observations, second=observations, target_price=prices)
-@seeded
 def test_target_price_neither_adds_nor_suppresses_an_alert(first, second, target_price):
     with_target = detect_between(first, second, target_price)
 

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from wishfall.tracking.schedule import get_next_daily_check, get_next_retry, is_same_day
@@ -11,7 +11,6 @@ NOON = datetime(2027, 1, 10, 12, tzinfo=UTC)
 
 
 @given(url=st.text(), offset=st.timedeltas(timedelta(0), timedelta(days=800)))
-@settings(derandomize=True, deadline=None)
 def test_daily_check_falls_on_the_next_utc_day(url, offset):
     now = NOON + offset
 

@@ -25,6 +25,7 @@ class DetectedAlert:
     kind: AlertKind
     old_price: Decimal | None
     new_price: Decimal
+    currency: str
     reached_target_price: Decimal | None = None
 
 
@@ -36,17 +37,19 @@ def is_drop(old_price: Decimal, new_price: Decimal) -> bool:
 def detect_alerts(
     previous: ObservedState, observation: PriceObservation, target_price: Decimal | None = None
 ) -> list[DetectedAlert]:
-    price = observation.price
-    if price is None or not observation.is_comparable_with(previous.currency):
+    price, currency = observation.price, observation.currency
+    if price is None or currency is None or not observation.is_comparable_with(previous.currency):
         return []
 
     alerts = []
     if previous.price is not None and is_drop(previous.price, price):
         reaches_target = target_price is not None and price <= target_price < previous.price
         reached_target_price = target_price if reaches_target else None
-        alerts.append(DetectedAlert(AlertKind.DROP, previous.price, price, reached_target_price))
+        alerts.append(
+            DetectedAlert(AlertKind.DROP, previous.price, price, currency, reached_target_price)
+        )
     if observation.discount_confirmed and not previous.discount_confirmed:
-        alerts.append(DetectedAlert(AlertKind.DISCOUNT, observation.prior_price, price))
+        alerts.append(DetectedAlert(AlertKind.DISCOUNT, observation.prior_price, price, currency))
     if previous.in_stock is False and observation.in_stock is True:
-        alerts.append(DetectedAlert(AlertKind.RESTOCK, None, price))
+        alerts.append(DetectedAlert(AlertKind.RESTOCK, None, price, currency))
     return alerts
