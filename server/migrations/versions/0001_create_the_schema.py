@@ -488,6 +488,54 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "offensive",
+                "fraud",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "actioned", "dismissed", name="reportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("decided_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_reports_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_reports_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_decided_at_id"), "reports", ["decided_at", "id"], unique=False)
+    op.create_index(op.f("ix_reports_event_id"), "reports", ["event_id"], unique=False)
+    op.create_index(op.f("ix_reports_moderator_id"), "reports", ["moderator_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_gift_id", sa.Uuid(), nullable=False),
@@ -507,6 +555,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("reservations")
+    op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_moderator_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_event_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_decided_at_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_price_points_item_id_checked_at"), table_name="price_points")
     op.drop_table("price_points")
     op.drop_index(op.f("ix_event_gifts_item_id"), table_name="event_gifts")

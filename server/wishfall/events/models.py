@@ -13,6 +13,7 @@ from wishfall.tables import Table, create_enum_type
 MAX_TITLE_LENGTH = 80
 MAX_NOTE_LENGTH = 500
 MAX_GUEST_NAME_LENGTH = 40
+MAX_GIFT_COUNT = 300
 SLUG_LENGTH = 22
 # No "-" or "_": messengers drop them from the end of a link or read them as formatting.
 SLUG_ALPHABET = string.ascii_letters + string.digits

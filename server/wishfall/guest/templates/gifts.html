@@ -47,8 +47,8 @@
       <p class="gift-price">{{ gift.price_text }}{% if gift.is_out_of_stock %} <span class="metadata">{{ translate("gift.outOfStock") }}</span>{% endif %}</p>
     </div>
     <div class="gift-media">
-      {% if gift.photo_url %}
-      <img class="gift-photo{% if gift.is_photo_cropped %} cropped{% endif %}" src="{{ gift.photo_url }}" alt=""{% if loop.index > 4 %} loading="lazy"{% endif %}>
+      {% if gift.photo %}
+      <img class="gift-photo{% if gift.is_photo_cropped %} cropped{% endif %}" src="{{ gift.photo.grid_url }}" alt=""{% if loop.index > 4 %} loading="lazy"{% endif %}>
       {% else %}
       <span class="gift-photo placeholder" aria-hidden="true">{{ gift.store_name[:1] }}</span>
       {% endif %}

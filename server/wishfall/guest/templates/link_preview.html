@@ -1,8 +1,10 @@
 {# Messengers cache these values, so they contain no reservation state. #}
 <meta property="og:type" content="website">
 <meta property="og:site_name" content="Wishfall">
-<meta property="og:url" content="{{ event_url }}">
+{% if page.event %}
+<meta property="og:url" content="{{ public_url }}/e/{{ page.event.slug }}">
+{% endif %}
 <meta property="og:title" content="{{ page.event.title if page.event else translate('ended.title') }}">
 <meta property="og:description" content="{{ translate('ended.text') if page.has_ended else subtitle ~ ' · ' ~ translate('invitation') }}">
-<meta property="og:image" content="{{ page.cover_url or public_url ~ get_asset_url('web/logo.png') }}">
-<meta name="twitter:card" content="{{ 'summary_large_image' if page.cover_url else 'summary' }}">
+<meta property="og:image" content="{{ public_url ~ (page.cover_photo.detail_url if page.cover_photo else get_asset_url('web/logo.png')) }}">
+<meta name="twitter:card" content="{{ 'summary_large_image' if page.cover_photo else 'summary' }}">

@@ -16,12 +16,12 @@
 <div class="stack">
   <h1>Moderation</h1>
   <nav class="tabs" aria-label="Moderation">
-    <a href="/admin"{% if tab == "open" %} aria-current="page"{% endif %}>Open reports <span class="count">{{ open_report_count }}</span></a>
+    <a href="/admin"{% if tab == "open" %} aria-current="page"{% endif %}>Open reports <span class="badge badge-accent">{{ open_report_count }}</span></a>
     <a href="/admin/decisions"{% if tab == "decisions" %} aria-current="page"{% endif %}>Past decisions</a>
   </nav>
   {% block list %}{% endblock %}
-  {% if next_page_url %}
-  <a class="button button-small button-tonal next-page" href="{{ next_page_url }}">Next page</a>
+  {% if next_cursor %}
+  <a class="button button-small button-tonal next-page" href="?cursor={{ next_cursor | urlencode }}">Next page</a>
   {% endif %}
 </div>
 {% endblock %}

@@ -1,0 +1,123 @@
+"""Loads what a guest page shows, in one query. Guest names are never read here."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from wishfall.events.models import Event, EventGift, EventState, Reservation
+from wishfall.events.transitions import ENDED_STATES
+from wishfall.items.models import Item
+from wishfall.localization import Locale, format_price
+from wishfall.media.schemas import Photo, build_photo
+from wishfall.stores.models import Store
+
+# The app's rule for a square frame: a photo is cropped up to this ratio of its sides.
+MAX_CROP_RATIO = 1.7
+
+
+@dataclass(frozen=True)
+class GiftCard:
+    id: str
+    title: str
+    url: str
+    store_name: str
+    price_text: str
+    photo: Photo | None
+    is_out_of_stock: bool
+    is_reserved: bool
+
+    @property
+    def is_photo_cropped(self) -> bool:
+        sides = (self.photo.width, self.photo.height) if self.photo else (1, 1)
+        return max(sides) / min(sides) <= MAX_CROP_RATIO
+
+
+@dataclass(frozen=True)
+class PageContent:
+    """`event` is None for a removed event, so that no template can show its content."""
+
+    event: Event | None
+    state: EventState
+    revision: int
+    gifts: list[GiftCard]
+    is_preview: bool
+
+    @property
+    def has_ended(self) -> bool:
+        return self.state in ENDED_STATES
+
+    @property
+    def available_count(self) -> int:
+        return sum(not gift.is_reserved for gift in self.gifts)
+
+    @property
+    def cover_photo(self) -> Photo | None:
+        return next((gift.photo for gift in self.gifts if gift.photo), None)
+
+
+def _build_gift_card(
+    gift_id: UUID, item: Item, store_name: str, locale: Locale, *, is_reserved: bool
+) -> GiftCard:
+    price = item.current_price or item.saved_price
+    return GiftCard(
+        id=str(gift_id),
+        title=item.title,
+        url=item.url,
+        store_name=store_name,
+        price_text="" if price is None else format_price(price, item.currency, locale),
+        # Relative URLs satisfy `img-src 'self'` under every host name that reaches the server.
+        photo=build_photo("", item.get_photo()),
+        is_out_of_stock=item.in_stock is False,
+        is_reserved=is_reserved,
+    )
+
+
+_PAGE_QUERY: Select[tuple[Event, UUID | None, Item, str, bool]] = (
+    Select(Event, col(EventGift.id), Item, col(Store.name), col(Reservation.id).is_not(None))
+    .outerjoin_from(Event, EventGift)
+    .outerjoin_from(EventGift, Item)
+    .outerjoin_from(Item, Store)
+    .outerjoin_from(EventGift, Reservation)
+    .order_by(col(EventGift.position))
+)
+
+
+async def _load_content(
+    session: AsyncSession, condition: ColumnElement[bool], locale: Locale, *, is_preview: bool
+) -> PageContent | None:
+    rows = (await session.exec(_PAGE_QUERY.where(condition))).all()
+    if not rows:
+        return None
+    event = rows[0][0]
+    gifts = [
+        _build_gift_card(
+            gift_id, item, store_name, locale, is_reserved=is_reserved and not is_preview
+        )
+        for _, gift_id, item, store_name, is_reserved in rows
+        if gift_id is not None
+    ]
+    return PageContent(
+        event=None if event.state is EventState.REMOVED else event,
+        state=event.state,
+        revision=event.revision,
+        gifts=[] if event.state in ENDED_STATES else gifts,
+        is_preview=is_preview,
+    )
+
+
+async def load_guest_content(
+    session: AsyncSession, slug: str, locale: Locale
+) -> PageContent | None:
+    condition = (col(Event.slug) == slug) & (col(Event.state) != EventState.DRAFT)
+    return await _load_content(session, condition, locale, is_preview=False)
+
+
+async def load_preview_content(
+    session: AsyncSession, preview_slug: str, locale: Locale
+) -> PageContent | None:
+    condition = col(Event.preview_slug) == preview_slug
+    return await _load_content(session, condition, locale, is_preview=True)
