@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import {
+  removeOldestQuery,
+  type PersistedClient,
+  type PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { Image } from 'expo-image';
+
+import { version } from '../../package.json';
+import { hasErrorCode } from './apiError';
+import { QUERY_CACHE_KEY } from './storageKeys';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `persist: false` keeps a query out of the offline cache. */
+    queryMeta: { persist?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+const RETRY_DELAY_MS = 300;
+const MAX_PERSISTED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // A collected query would also leave the offline cache; shouldPersistQuery bounds its age.
+        gcTime: Infinity,
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+        retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'network_error'),
+        retryDelay: RETRY_DELAY_MS,
+      },
+      // The default network mode would queue an offline mutation and send it on reconnect.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+function shouldPersistQuery({ state, meta }: Query): boolean {
+  const isRecent = Date.now() - state.dataUpdatedAt < MAX_PERSISTED_AGE_MS;
+  return state.data !== undefined && isRecent && meta?.persist !== false;
+}
+
+/** A query whose last refetch failed still has data, and is restored without the error. */
+function serializeWithoutErrors(persisted: PersistedClient): string {
+  const queries = persisted.clientState.queries.map(query => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...persisted, clientState: { ...persisted.clientState, queries } });
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: QUERY_CACHE_KEY,
+  serialize: serializeWithoutErrors,
+  retry: removeOldestQuery,
+});
+
+/** A cache that another user or another app version wrote is discarded instead of restored. */
+export function createPersistOptions(
+  email: string,
+): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister,
+    buster: `${version}:${email}`,
+    maxAge: MAX_PERSISTED_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: shouldPersistQuery,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+export async function clearPersistedQueries(): Promise<void> {
+  await persister.removeClient();
+}
+
+export async function clearPersistedCaches(): Promise<void> {
+  await Promise.all([clearPersistedQueries(), Image.clearDiskCache(), Image.clearMemoryCache()]);
+}

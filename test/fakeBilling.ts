@@ -1,0 +1,98 @@
+import type { Billing, BillingProduct, Purchase } from '../src/services/platform';
+import { PRO_PRODUCT_IDS } from '../src/services/proProducts';
+
+export const FAKE_PRODUCTS: BillingProduct[] = [
+  {
+    id: PRO_PRODUCT_IDS.yearly,
+    period: 'yearly',
+    displayPrice: '89.99 zł',
+    price: 89.99,
+    currency: 'PLN',
+  },
+  {
+    id: PRO_PRODUCT_IDS.monthly,
+    period: 'monthly',
+    displayPrice: '12.99 zł',
+    price: 12.99,
+    currency: 'PLN',
+  },
+];
+
+export interface FakeBilling extends Billing {
+  /** `refused` completes the purchase with a receipt that the server rejects. */
+  outcome: 'purchased' | 'refused' | 'pending' | 'cancelled';
+  isAvailable: boolean;
+  ownedPurchases: Purchase[];
+  unfinishedPurchases: Purchase[];
+  managementOpenCount: number;
+  /** Completes a purchase outside `purchase()`, as the approval of a pending one does. */
+  deliverPurchase(productId: string, accountId: string): void;
+}
+
+export function createFakeBilling(): FakeBilling {
+  const listeners = new Set<(purchase: Purchase) => void>();
+
+  function requireAvailability(): void {
+    if (!billing.isAvailable) {
+      throw new Error('The app store is unavailable');
+    }
+  }
+
+  function recordPurchase(productId: string, accountId: string): Purchase {
+    const purchase: Purchase = {
+      id: `${accountId}:${billing.ownedPurchases.length + 1}`,
+      productId,
+      store: 'google',
+      receipt: billing.outcome === 'refused' ? 'refused' : `valid:${productId}:${accountId}`,
+    };
+    billing.ownedPurchases.push(purchase);
+    billing.unfinishedPurchases.push(purchase);
+    return purchase;
+  }
+
+  const billing: FakeBilling = {
+    outcome: 'purchased',
+    isAvailable: true,
+    ownedPurchases: [],
+    unfinishedPurchases: [],
+    managementOpenCount: 0,
+    async products() {
+      requireAvailability();
+      return FAKE_PRODUCTS;
+    },
+    async purchase(productId, accountId) {
+      requireAvailability();
+      if (billing.outcome === 'pending' || billing.outcome === 'cancelled') {
+        return { status: billing.outcome };
+      }
+      return { status: 'purchased', purchase: recordPurchase(productId, accountId) };
+    },
+    async restore() {
+      requireAvailability();
+      return [...billing.ownedPurchases];
+    },
+    async finish(purchase) {
+      requireAvailability();
+      billing.unfinishedPurchases = billing.unfinishedPurchases.filter(
+        ({ id }) => id !== purchase.id,
+      );
+    },
+    async getUnfinishedPurchases() {
+      requireAvailability();
+      return [...billing.unfinishedPurchases];
+    },
+    subscribeToPurchases(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async openManagement() {
+      requireAvailability();
+      billing.managementOpenCount += 1;
+    },
+    deliverPurchase(productId, accountId) {
+      const purchase = recordPurchase(productId, accountId);
+      listeners.forEach(listener => listener(purchase));
+    },
+  };
+  return billing;
+}

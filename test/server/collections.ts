@@ -1,0 +1,9 @@
+import type { Route } from './route';
+
+export interface CollectionState {}
+
+export function createCollectionState(): CollectionState {
+  return {};
+}
+
+export const collectionRoutes: Route[] = [];

@@ -1,0 +1,9 @@
+import type { Route } from './route';
+
+export interface DealState {}
+
+export function createDealState(): DealState {
+  return {};
+}
+
+export const dealRoutes: Route[] = [];

@@ -1,0 +1,9 @@
+import type { Route } from './route';
+
+export interface EventState {}
+
+export function createEventState(): EventState {
+  return {};
+}
+
+export const eventRoutes: Route[] = [];

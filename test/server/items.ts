@@ -1,0 +1,9 @@
+import type { Route } from './route';
+
+export interface ItemState {}
+
+export function createItemState(): ItemState {
+  return {};
+}
+
+export const itemRoutes: Route[] = [];
