@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   type ReorderableListProps,
   reorderItems,
@@ -9,13 +10,15 @@ import ReorderableList, {
 import { createStyles, sizes, spacing } from '../libs/theme';
 import { Icon } from './Icon';
 
+const HANDLE_COLUMN_WIDTH = sizes.touchTarget + spacing.lg;
+
 type DraggableListProps<Row> = Omit<
   ReorderableListProps<Row>,
   'onReorder' | 'renderItem' | 'keyExtractor'
 > & {
   /** Names a row in its drag handle's accessible label. */
   getRowName: (row: Row) => string;
-  /** Must place `dragHandle` in the row. */
+  /** Must put `dragHandle` at the end of the row. */
   renderRow: (row: Row, dragHandle: ReactElement) => ReactElement;
   /** Receives every row in the new order. */
   onReorder: (rows: Row[]) => void;
@@ -32,6 +35,11 @@ export function DraggableList<Row extends { id: string }>({
   ...listProps
 }: DraggableListProps<Row>) {
   const styles = useStyles();
+  // A pan over the whole list would take touches from swipe back and from pull to refresh.
+  const panGesture = useMemo(
+    () => Gesture.Pan().hitSlop({ right: 0, width: HANDLE_COLUMN_WIDTH }),
+    [],
+  );
 
   const moveRow = (fromIndex: number, toIndex: number) => {
     if (toIndex >= 0 && toIndex < data.length) {
@@ -43,6 +51,7 @@ export function DraggableList<Row extends { id: string }>({
     <ReorderableList
       {...listProps}
       data={data}
+      panGesture={panGesture}
       keyExtractor={row => row.id}
       onReorder={({ from, to }) => moveRow(from, to)}
       renderItem={({ item: row, index }) => (

@@ -11,7 +11,7 @@ import Animated, {
 import { createStyles, radii, spacing } from '../libs/theme';
 
 const PULSE_DURATION_MS = 800;
-const PULSE_OPACITY = 0.55;
+const PULSE_OPACITY = 0.45;
 
 type SkeletonGroupProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
@@ -72,7 +72,7 @@ export function ListSkeleton({ rowCount = 6, photoSize = 60 }: ListSkeletonProps
 }
 
 const useStyles = createStyles(colors => ({
-  block: { backgroundColor: colors.surface },
+  block: { backgroundColor: colors.border },
   list: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   lines: { flex: 1, gap: spacing.sm },
