@@ -153,14 +153,14 @@ def upgrade() -> None:
     op.create_index(op.f("ix_collections_user_id"), "collections", ["user_id"], unique=False)
     op.create_table(
         "deals",
+        sa.Column("photo_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_width", sa.Integer(), nullable=True),
+        sa.Column("photo_height", sa.Integer(), nullable=True),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(length=300), nullable=False),
         sa.Column("image_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("photo_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("photo_width", sa.Integer(), nullable=True),
-        sa.Column("photo_height", sa.Integer(), nullable=True),
         sa.Column("price", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("old_price", sa.Numeric(precision=12, scale=2), nullable=True),
         sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),

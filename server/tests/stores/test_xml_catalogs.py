@@ -166,9 +166,9 @@ async def test_entities_are_not_resolved(tmp_path):
     [
         (build_yml(build_offer(), build_offer())[:-40], "XML is malformed or truncated"),
         (b"", "XML is malformed or truncated"),
-        (build_yml(), "no usable yml product: 0 rows, 0 skipped"),
+        (build_yml(), "no usable product: 0 rows, 0 skipped"),
         (build_yml(build_offer(url=None)), r"1 rows, 1 skipped \(1 × URL is missing"),
-        (b"<html><body>Checking your browser</body></html>", "no usable yml product"),
+        (b"<html><body>Checking your browser</body></html>", "no usable product"),
     ],
 )
 async def test_unreadable_feed_names_the_cause(content, expected_message):

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from wishfall.deals.discounts import LowestSource, calculate_discount_percent
+from wishfall.media.models import PhotoColumns
 from wishfall.tables import OptionalPriceColumn, PriceColumn, Table, create_enum_type
 
 MAX_DAILY_PICK_COUNT = 10
@@ -27,7 +28,7 @@ class CatalogPriceHistory(Table, table=True):
     last_seen_on: date
 
 
-class Deal(Table, table=True):
+class Deal(PhotoColumns, table=True):
     __tablename__ = "deals"
     __table_args__ = (
         UniqueConstraint("store_id", "url"),
@@ -41,9 +42,6 @@ class Deal(Table, table=True):
     url: str
     title: str = Field(max_length=300)
     image_url: str | None = None
-    photo_name: str | None = None
-    photo_width: int | None = None
-    photo_height: int | None = None
     price: PriceColumn
     old_price: OptionalPriceColumn = None
     currency: str = Field(max_length=3)

@@ -12,6 +12,8 @@ MAX_FEED_BYTES = 500_000_000
 MAX_PAGE_BYTES = 20_000_000
 FEED_TIMEOUT_SECONDS = 900
 PAGE_TIMEOUT_SECONDS = 60
+# The pause between two requests to one store. Shoper answers bursts with HTTP 503.
+REQUEST_INTERVAL_SECONDS = 1.0
 
 
 class CatalogClient:

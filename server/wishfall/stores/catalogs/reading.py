@@ -65,9 +65,7 @@ async def open_catalog(
         catalog = Catalog(ProductSpool(file))
         await _read_rows(_READERS[source.catalog_format], client, source, catalog, report_progress)
         if not catalog.products:
-            raise CatalogError(
-                f"no usable {source.catalog_format} product: {catalog.describe_rows()}"
-            )
+            raise CatalogError(f"no usable product: {catalog.describe_rows()}")
         yield catalog
 
 
