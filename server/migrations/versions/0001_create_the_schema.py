@@ -305,6 +305,47 @@ def upgrade() -> None:
         op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
     )
     op.create_table(
+        "previews",
+        sa.Column("photo_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_width", sa.Integer(), nullable=True),
+        sa.Column("photo_height", sa.Integer(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "invalid_url",
+                "address_not_public",
+                "unreachable",
+                "timeout",
+                "too_many_redirects",
+                "too_large",
+                "blocked",
+                "rate_limited",
+                "not_found",
+                "server_error",
+                "robots_disallowed",
+                "unsupported_content",
+                name="fetchfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("prior_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=True),
+        sa.Column("in_stock", sa.Boolean(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_previews_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_previews")),
+    )
+    op.create_index(op.f("ix_previews_user_id"), "previews", ["user_id"], unique=False)
+    op.create_table(
         "store_follows",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -578,6 +619,8 @@ def downgrade() -> None:
     op.drop_table("subscriptions")
     op.drop_table("store_leases")
     op.drop_table("store_follows")
+    op.drop_index(op.f("ix_previews_user_id"), table_name="previews")
+    op.drop_table("previews")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")
     op.drop_index(op.f("ix_items_user_id_status_created_at_id"), table_name="items")

@@ -4,13 +4,15 @@ from sqlmodel import Field
 
 from wishfall.tables import Table
 
+MAX_NAME_LENGTH = 60
+
 
 class Collection(Table, table=True):
     __tablename__ = "collections"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
-    name: str = Field(max_length=60)
+    name: str = Field(max_length=MAX_NAME_LENGTH)
     position: int
 
 

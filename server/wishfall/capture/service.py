@@ -1,0 +1,77 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from wishfall.capture.extraction import ExtractedProduct
+from wishfall.capture.models import Preview
+from wishfall.capture.reader import capture_product
+from wishfall.clock import get_now
+from wishfall.context import AppContext
+from wishfall.rate_limits.service import RateLimit, enforce_rate_limit
+from wishfall.stores.service import get_or_create_store
+from wishfall.tracking.observations import PriceObservation, create_observation
+
+PREVIEW_RATE_LIMIT = RateLimit("preview", max_attempts=60, window=timedelta(minutes=10))
+PREVIEW_LIFETIME = timedelta(hours=1)
+# A save that found a preview just before it expired can still take over its photo.
+DELETION_DELAY = timedelta(minutes=5)
+
+
+async def capture_preview(
+    session: AsyncSession, context: AppContext, user_id: UUID, url: str
+) -> Preview:
+    """Fetch `url` and commit the result. No transaction is open during the fetch."""
+    await enforce_rate_limit(session, PREVIEW_RATE_LIMIT, user_id)
+    capture = await capture_product(context.fetcher, context.photo_storage, url)
+    store = await get_or_create_store(session, capture.url, capture.product.site_name)
+
+    preview = Preview(
+        user_id=user_id, url=capture.url, failure=capture.failure, title=capture.product.title
+    )
+    preview.set_photo(capture.photo)
+    observation = create_observation(capture.product)
+    if observation and store.price_readable and capture.is_allowed_by_robots:
+        preview.price = observation.price
+        preview.prior_price = observation.prior_price
+        preview.currency = observation.currency
+        preview.in_stock = observation.in_stock
+    session.add(preview)
+    await session.commit()
+    return preview
+
+
+async def find_latest_preview(session: AsyncSession, user_id: UUID, url: str) -> Preview | None:
+    result = await session.exec(
+        select(Preview)
+        .where(Preview.user_id == user_id, Preview.url == url)
+        .where(Preview.created_at > get_now() - PREVIEW_LIFETIME)
+        .order_by(col(Preview.created_at).desc())
+        .limit(1)
+    )
+    return result.first()
+
+
+def get_preview_observation(preview: Preview) -> PriceObservation | None:
+    return create_observation(
+        ExtractedProduct(
+            price=preview.price,
+            prior_price=preview.prior_price,
+            currency=preview.currency,
+            in_stock=preview.in_stock,
+        )
+    )
+
+
+async def delete_expired_previews(context: AppContext) -> None:
+    cutoff = get_now() - PREVIEW_LIFETIME - DELETION_DELAY
+    async with context.create_session() as session:
+        result = await session.exec(
+            delete(Preview)
+            .where(col(Preview.created_at) <= cutoff)
+            .returning(col(Preview.photo_name))
+        )
+        photo_names = [name for name in result.scalars() if name]
+        await session.commit()
+    await context.photo_storage.delete_photos(photo_names)
