@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useErrorMessage } from '../libs/hooks/useErrorMessage';
 import { useIsOffline } from '../libs/hooks/useIsOffline';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -14,6 +15,7 @@ type QueryViewProps<Data> = {
 /** Shows a query's data whenever there is some, even stale; otherwise the reason there is none. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
 
   if (query.data !== undefined) {
@@ -31,7 +33,7 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
           message={t('offline.message')}
         />
       ) : (
-        <ErrorState message={t('errors.unknown')} onRetry={query.refetch} />
+        <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />
       )}
     </ScrollView>
   );
