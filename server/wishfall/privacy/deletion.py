@@ -5,6 +5,7 @@ from wishfall.accounts.errors import InvalidCredentialsError
 from wishfall.accounts.models import User
 from wishfall.accounts.service import verify_credentials
 from wishfall.errors import ForbiddenError
+from wishfall.events.live import announce_account_deletion
 from wishfall.items.models import Item
 
 
@@ -26,6 +27,7 @@ async def delete_user(session: AsyncSession, user: User) -> list[str]:
     # The lock makes a concurrent save finish first, so that its photo is listed too.
     await session.exec(select(User.id).where(User.id == user.id).with_for_update())
     photo_names = (await session.exec(select(Item.photo_name).where(Item.user_id == user.id))).all()
+    await announce_account_deletion(session, user.id)
     # Every other row, sessions and events included, follows through ON DELETE CASCADE.
     await session.exec(delete(User).where(col(User.id) == user.id))
     return [name for name in photo_names if name]

@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.accounts.models import User
 from wishfall.accounts.plans import get_current_plan
+from wishfall.alerts.models import Alert
 from wishfall.billing.models import Subscription
 from wishfall.clock import get_now
 from wishfall.collections.models import Collection, CollectionItem
@@ -19,6 +20,7 @@ from wishfall.media.schemas import build_photo
 from wishfall.privacy.schemas import (
     AccountExport,
     ExportedAccount,
+    ExportedAlert,
     ExportedCollection,
     ExportedEvent,
     ExportedItem,
@@ -51,6 +53,7 @@ async def build_export(session: AsyncSession, user: User, public_url: str) -> Ac
         items=await export_items(session, user.id, public_url),
         collections=await export_collections(session, user.id),
         events=await export_events(session, user.id),
+        alerts=await export_alerts(session, user.id),
         stores=await export_store_choices(session, user.id),
         subscriptions=await export_subscriptions(session, user.id),
     )
@@ -115,6 +118,13 @@ async def export_events(session: AsyncSession, user_id: UUID) -> list[ExportedEv
         ExportedEvent.model_validate(event).model_copy(update={"gift_item_ids": item_ids[event.id]})
         for event in events
     ]
+
+
+async def export_alerts(session: AsyncSession, user_id: UUID) -> list[ExportedAlert]:
+    alerts = await session.exec(
+        select(Alert).where(Alert.user_id == user_id).order_by(col(Alert.created_at))
+    )
+    return [ExportedAlert.model_validate(alert) for alert in alerts]
 
 
 async def export_store_choices(session: AsyncSession, user_id: UUID) -> list[ExportedStoreChoice]:

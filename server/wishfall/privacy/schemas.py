@@ -7,6 +7,7 @@ from pydantic import Field
 
 from wishfall.accounts.models import Plan
 from wishfall.accounts.schemas import Password
+from wishfall.alerts.models import AlertKind
 from wishfall.billing.models import AppStore, BillingPeriod, SubscriptionStatus
 from wishfall.events.models import EventState, Occasion
 from wishfall.items.models import ItemStatus
@@ -33,8 +34,8 @@ class ExportedAccount(ApiModel):
 
 class ExportedPricePoint(ApiModel):
     price: Money | None
-    currency: str
-    in_stock: bool
+    currency: str | None
+    in_stock: bool | None
     checked_at: dt.datetime
 
 
@@ -71,6 +72,16 @@ class ExportedEvent(ApiModel):
     gift_item_ids: list[UUID] = Field(default_factory=list)
 
 
+class ExportedAlert(ApiModel):
+    item_id: UUID
+    kind: AlertKind
+    old_price: Money | None
+    new_price: Money
+    currency: str
+    created_at: dt.datetime
+    read_at: dt.datetime | None
+
+
 class ExportedStoreChoice(ApiModel):
     name: str
     domain: str
@@ -91,5 +102,6 @@ class AccountExport(ApiModel):
     items: list[ExportedItem]
     collections: list[ExportedCollection]
     events: list[ExportedEvent]
+    alerts: list[ExportedAlert]
     stores: list[ExportedStoreChoice]
     subscriptions: list[ExportedSubscription]
