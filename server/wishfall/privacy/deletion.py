@@ -4,6 +4,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from wishfall.accounts.errors import InvalidCredentialsError
 from wishfall.accounts.models import User
 from wishfall.accounts.service import verify_credentials
+from wishfall.capture.models import Preview
 from wishfall.errors import ForbiddenError
 from wishfall.events.live import announce_account_deletion
 from wishfall.items.models import Item
@@ -26,7 +27,10 @@ async def delete_user(session: AsyncSession, user: User) -> list[str]:
     """Delete every row of `user`, and return the names of the photos to delete after the commit."""
     # The lock makes a concurrent save finish first, so that its photo is listed too.
     await session.exec(select(User.id).where(User.id == user.id).with_for_update())
-    photo_names = (await session.exec(select(Item.photo_name).where(Item.user_id == user.id))).all()
+    photo_names = [
+        *await session.exec(select(Item.photo_name).where(Item.user_id == user.id)),
+        *await session.exec(select(Preview.photo_name).where(Preview.user_id == user.id)),
+    ]
     await announce_account_deletion(session, user.id)
     # Every other row, sessions and events included, follows through ON DELETE CASCADE.
     await session.exec(delete(User).where(col(User.id) == user.id))
