@@ -20,6 +20,7 @@ from wishfall.events.schemas import (
 )
 from wishfall.events.transitions import ENDED_STATES, list_owner_transitions
 from wishfall.items.models import Item, ItemStatus
+from wishfall.items.pricing import get_shown_price
 from wishfall.media.schemas import Photo, build_photo
 from wishfall.pagination import Page, decode_cursor, split_page
 from wishfall.stores.models import Store
@@ -34,7 +35,7 @@ def build_gift_product(public_url: str, item: Item, store_name: str) -> GiftProd
         title=item.title,
         store_name=store_name,
         photo=build_photo(public_url, item.get_photo()),
-        price=item.current_price or item.saved_price,
+        price=get_shown_price(item),
         currency=item.currency,
     )
 

@@ -11,6 +11,7 @@ from sqlmodel.sql.expression import Select
 from wishfall.events.models import Event, EventGift, EventState, Reservation
 from wishfall.events.transitions import ENDED_STATES
 from wishfall.items.models import Item
+from wishfall.items.pricing import get_shown_price
 from wishfall.localization import Locale, format_price
 from wishfall.media.schemas import Photo, build_photo
 from wishfall.stores.models import Store
@@ -62,7 +63,7 @@ class PageContent:
 def _build_gift_card(
     gift_id: UUID, item: Item, store_name: str, locale: Locale, *, is_reserved: bool
 ) -> GiftCard:
-    price = item.current_price or item.saved_price
+    price = get_shown_price(item)
     return GiftCard(
         id=str(gift_id),
         title=item.title,
