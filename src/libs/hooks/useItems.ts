@@ -1,0 +1,189 @@
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import {
+  createItem,
+  deleteItem,
+  getItem,
+  getItemCounts,
+  listItems,
+  markItemBought,
+  restoreItem,
+  updateItem,
+  uploadItemPhoto,
+  type ItemCreate,
+  type ItemDetail,
+  type ItemSort,
+  type ItemStatus,
+  type ItemUpdate,
+  type PageItemSummary,
+} from '../../api';
+import type { PickedPhoto } from '../../services/platform';
+
+const LIST_KEY = ['items', 'list'];
+const HTTP_CREATED = 201;
+// A photo takes longer to send on a mobile connection than the default timeout allows.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export interface ItemFilter {
+  status?: ItemStatus;
+  collectionId?: string;
+  search?: string;
+  sort?: ItemSort;
+}
+
+function selectItems(data: InfiniteData<PageItemSummary>) {
+  return data.pages.flatMap(page => page.items);
+}
+
+export function createItemsQuery(filter: ItemFilter = {}) {
+  const { status = 'active', sort = 'newest', collectionId } = filter;
+  const query = { status, sort, collectionId, search: filter.search?.trim() || undefined };
+
+  return infiniteQueryOptions({
+    queryKey: [...LIST_KEY, query],
+    queryFn: async ({ pageParam }) =>
+      (await listItems({ query: { ...query, cursor: pageParam } })).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: selectItems,
+    meta: { persist: query.search === undefined },
+  });
+}
+
+export function createItemQuery(itemId: string) {
+  return queryOptions({
+    queryKey: ['items', 'detail', itemId],
+    queryFn: async () => (await getItem({ path: { item_id: itemId } })).data,
+  });
+}
+
+export const itemCountsQuery = queryOptions({
+  queryKey: ['items', 'counts'],
+  queryFn: async () => (await getItemCounts()).data,
+});
+
+export function useItems(filter?: ItemFilter) {
+  return useInfiniteQuery({ ...createItemsQuery(filter), placeholderData: keepPreviousData });
+}
+
+export function useItem(itemId: string) {
+  return useQuery(createItemQuery(itemId));
+}
+
+export function useItemCounts() {
+  return useQuery(itemCountsQuery);
+}
+
+/** Refreshes every query that lists or counts items. */
+export function invalidateItemLists(queryClient: QueryClient): void {
+  const otherRoots = [['account'], ['collections'], ['events'], ['deals'], ['alerts']];
+  for (const queryKey of [LIST_KEY, itemCountsQuery.queryKey, ...otherRoots]) {
+    queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+function cacheItem(queryClient: QueryClient, item: ItemDetail): void {
+  queryClient.setQueryData(createItemQuery(item.id).queryKey, item);
+  invalidateItemLists(queryClient);
+}
+
+function removeFromCachedLists(queryClient: QueryClient, itemId: string): void {
+  queryClient.setQueriesData<InfiniteData<PageItemSummary>>(
+    { queryKey: LIST_KEY },
+    data =>
+      data && {
+        ...data,
+        pages: data.pages.map(page => ({
+          ...page,
+          items: page.items.filter(item => item.id !== itemId),
+        })),
+      },
+  );
+}
+
+/** `isCreated` is false when the link was already saved; `item` is then the existing one. */
+export function useSaveItem() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(body: ItemCreate) {
+      const { data, status } = await createItem({ body });
+      return { item: data, isCreated: status === HTTP_CREATED };
+    },
+    onSuccess: ({ item }) => cacheItem(queryClient, item),
+  });
+}
+
+export function useUpdateItem() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async ({ itemId, changes }: { itemId: string; changes: ItemUpdate }) =>
+      (await updateItem({ path: { item_id: itemId }, body: changes })).data,
+    onSuccess: item => cacheItem(queryClient, item),
+  });
+}
+
+export function useUploadItemPhoto() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn({ itemId, photo }: { itemId: string; photo: PickedPhoto }) {
+      // React Native's FormData takes a file descriptor where a browser takes a Blob, and the
+      // generated serializer would turn that descriptor into JSON.
+      const file = photo.file as Blob;
+      const formData = new FormData();
+      formData.append('photo', file);
+      const response = await uploadItemPhoto({
+        path: { item_id: itemId },
+        body: { photo: file },
+        bodySerializer: () => formData,
+        timeout: UPLOAD_TIMEOUT_MS,
+      });
+      return response.data;
+    },
+    onSuccess: item => cacheItem(queryClient, item),
+  });
+}
+
+function useStatusChange(changeStatus: typeof markItemBought | typeof restoreItem) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (itemId: string) => (await changeStatus({ path: { item_id: itemId } })).data,
+    onSuccess(item) {
+      removeFromCachedLists(queryClient, item.id);
+      cacheItem(queryClient, item);
+    },
+  });
+}
+
+export function useMarkItemBought() {
+  return useStatusChange(markItemBought);
+}
+
+export function useRestoreItem() {
+  return useStatusChange(restoreItem);
+}
+
+export function useDeleteItem() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(itemId: string) {
+      await deleteItem({ path: { item_id: itemId } });
+    },
+    onSuccess(_result, itemId) {
+      removeFromCachedLists(queryClient, itemId);
+      invalidateItemLists(queryClient);
+      // A refetch would show an error on the detail screen while it closes.
+      const { queryKey } = createItemQuery(itemId);
+      queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    },
+  });
+}
