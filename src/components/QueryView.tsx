@@ -7,7 +7,12 @@ import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 
 type QueryViewProps<Data> = {
-  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  query: {
+    data: Data | undefined;
+    error: Error | null;
+    isPlaceholderData?: boolean;
+    refetch: () => unknown;
+  };
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 };
@@ -18,7 +23,8 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
 
-  if (query.data !== undefined) {
+  // Placeholder data belongs to the previous filter, and offline nothing would replace it.
+  if (query.data !== undefined && !(isOffline && query.isPlaceholderData)) {
     return children(query.data);
   }
   if (!isOffline && query.error === null) {
