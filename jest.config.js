@@ -1,6 +1,7 @@
 const untranspiledPackages = [
   '@?react-native',
   '@?expo',
+  '@notifee',
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',

@@ -7,3 +7,4 @@ export const DEMO_EMAILS = {
   empty: 'empty@example.com',
   full: 'full@example.com',
 };
+export const MODERATOR_EMAIL = 'moderator@example.com';
