@@ -59,17 +59,13 @@
   margin-bottom: 6px;
 }
 
-.case summary {
-  padding-block: 11px;
-  color: var(--accent-text);
-  font-weight: 600;
-  cursor: pointer;
-}
-
 .gift-list {
   display: grid;
   gap: 12px;
-  margin: 0;
+  /* Cuts through a row, which shows that the list scrolls. */
+  max-height: 304px;
+  overflow-y: auto;
+  margin: -8px 0 0;
   padding: 0;
 }
 

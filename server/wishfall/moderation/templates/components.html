@@ -7,7 +7,8 @@
 {%- endmacro %}
 
 {% macro gift_list(gifts) -%}
-<ul class="gift-list">
+<p class="metadata">Gifts: {{ gifts | length }}</p>
+<ul class="gift-list" tabindex="0" aria-label="Gifts">
   {% for gift in gifts %}
   <li>
     {% if gift.photo %}

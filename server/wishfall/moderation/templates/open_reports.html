@@ -4,7 +4,6 @@
 {% from "web/icons.html" import icon %}
 
 {% set tab = "open" %}
-{% set visible_gift_count = 4 %}
 
 {% block title %}Open reports{% endblock %}
 
@@ -25,13 +24,7 @@
       <p class="metadata">{{ event.occasion | capitalize }}{% if event.date %} · {{ event.date.day }} {{ event.date.strftime("%B %Y") }}{% endif %} · {{ reported.owner_email }}</p>
     </div>
     {% if event.note %}<p class="user-text" dir="auto">{{ event.note }}</p>{% endif %}
-    {% if reported.gifts %}{{ gift_list(reported.gifts[:visible_gift_count]) }}{% else %}<p class="secondary">This event has no gifts.</p>{% endif %}
-    {% if reported.gifts | length > visible_gift_count %}
-    <details>
-      <summary>Show {{ reported.gifts | length - visible_gift_count }} more</summary>
-      {{ gift_list(reported.gifts[visible_gift_count:]) }}
-    </details>
-    {% endif %}
+    {% if reported.gifts %}{{ gift_list(reported.gifts) }}{% else %}<p class="secondary">This event has no gifts.</p>{% endif %}
   </div>
 
   <div class="stack">
