@@ -60,8 +60,8 @@ async def test_page_that_proves_no_discount_gives_an_offer(publishing_store, sto
 async def test_page_is_read_once_while_the_price_holds(publishing_store, store_server):
     store_server.add_response(LAMP_URL, html=build_sale_page("75.00", lowest30="100,00"))
 
-    await publishing_store.import_offers(build_offer(75, 100))
-    await publishing_store.import_offers(build_offer(75, 100))
+    await publishing_store.import_offers(build_offer(75, 100, picture=PHOTO_URL))
+    await publishing_store.import_offers(build_offer(75, 100, picture=PHOTO_URL))
 
     assert store_server.count_requests(LAMP_URL) == 1
     assert (await publishing_store.get_card()).discount.percent == 25

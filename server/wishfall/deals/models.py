@@ -40,6 +40,8 @@ class Deal(PhotoColumns, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     store_id: UUID = Field(foreign_key="stores.id", ondelete="CASCADE")
     url: str
+    # Where `url` redirects, known after the first save. Items are stored under this URL.
+    resolved_url: str | None = None
     title: str = Field(max_length=300)
     image_url: str | None = None
     price: PriceColumn

@@ -8,7 +8,7 @@ from sqlalchemy import union
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from wishfall.accounts.models import User
+from wishfall.accounts.locks import lock_user
 from wishfall.clock import get_now, get_today
 from wishfall.deals.models import MAX_DAILY_PICK_COUNT, DailyPick, Deal
 from wishfall.deals.queries import (
@@ -37,9 +37,7 @@ async def get_or_create_picks(
     rows = await _list_visible_picks(session, user_id, today)
     if len(rows) < MAX_DAILY_PICK_COUNT:
         # The lock makes simultaneous requests of one user choose the picks once.
-        await session.exec(
-            select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-        )
+        await lock_user(session, user_id)
         await _fill_free_ranks(session, user_id, today)
         rows = await _list_visible_picks(session, user_id, today)
     return [build_card(row, public_url) for row in rows]

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, true
-from sqlmodel import and_, col, select
+from sqlmodel import and_, col, func, select
 from sqlmodel.sql.expression import Select as RowSelect
 
 from wishfall.clock import get_now
@@ -44,10 +44,11 @@ def select_newest_deal_ids(
 
 
 def select_card_rows(user_id: UUID) -> RowSelect[tuple[Deal, str, UUID]]:
+    item_url = func.coalesce(Deal.resolved_url, Deal.url)
     return (
         select(Deal, Store.name, Item.id)
         .join(Store, col(Store.id) == Deal.store_id)
-        .outerjoin(Item, and_(Item.url == Deal.url, Item.user_id == user_id))
+        .outerjoin(Item, and_(Item.url == item_url, Item.user_id == user_id))
     )
 
 

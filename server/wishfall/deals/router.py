@@ -1,9 +1,11 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from wishfall.accounts.authentication import CurrentUser
 from wishfall.context import ContextDep, SessionDep
-from wishfall.deals import feed, picks
-from wishfall.deals.schemas import DealCard
+from wishfall.deals import feed, picks, saving
+from wishfall.deals.schemas import DealCard, SavedDeal
 from wishfall.pagination import DEFAULT_PAGE_SIZE, CursorParameter, LimitParameter, Page
 
 router = APIRouter(tags=["deals"])
@@ -29,3 +31,13 @@ async def list_picks(user: CurrentUser, session: SessionDep, context: ContextDep
     cards = await picks.get_or_create_picks(session, user.id, context.settings.public_url)
     await session.commit()
     return cards
+
+
+@router.post("/deals/{deal_id}/save")
+async def save_deal(
+    deal_id: UUID, user: CurrentUser, session: SessionDep, context: ContextDep
+) -> SavedDeal:
+    """Save the deal's product as an item. Answers 402 `item_limit_reached` at the plan's limit."""
+    result = await saving.save_deal(session, context, user.id, deal_id)
+    await session.commit()
+    return SavedDeal(item_id=result.item.id, is_created=result.is_created)

@@ -26,3 +26,9 @@ class DealCard(ApiModel):
     # None means the "Offer" tag.
     discount: Discount | None
     saved_item_id: UUID | None
+
+
+class SavedDeal(ApiModel):
+    item_id: UUID
+    # False when the user had already saved the product.
+    is_created: bool

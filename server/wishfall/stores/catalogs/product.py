@@ -10,11 +10,10 @@ from urllib.parse import urljoin
 
 from wishfall.capture.prices import parse_amount, parse_currency
 from wishfall.capture.urls import normalize_url
+from wishfall.items.models import MAX_TITLE_LENGTH
 from wishfall.stores.catalogs.errors import CatalogError, InvalidRowError
 from wishfall.stores.models import CatalogFormat, Store
 from wishfall.tables import MAX_PRICE
-
-MAX_TITLE_LENGTH = 300
 
 _CENT = Decimal("0.01")
 _PLAIN_DECIMAL = re.compile(r"[0-9]{1,15}(?:\.[0-9]+)?")

@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  useInfiniteQuery,
+  useIsMutating,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { listDeals, listPicks, saveDeal, type DealCard } from '../../api';
+import { hasErrorCode } from '../../services/apiError';
+import { invalidateItemLists } from './useItems';
+
+export const dealFeedQuery = infiniteQueryOptions({
+  queryKey: ['deals', 'feed'],
+  queryFn: async ({ pageParam }) => (await listDeals({ query: { cursor: pageParam } })).data,
+  initialPageParam: null as string | null,
+  getNextPageParam: page => page.nextCursor,
+  select: feed => feed.pages.flatMap(page => page.items),
+});
+
+export const picksQuery = queryOptions({
+  queryKey: ['deals', 'picks'],
+  queryFn: async () => (await listPicks()).data,
+});
+
+export function useDealFeed() {
+  return useInfiniteQuery({ ...dealFeedQuery, enabled: useIsFocused() });
+}
+
+/**
+ * The first request of the day fixes the picks. It waits for focus, because a request sent while
+ * the user is still choosing stores would take all ten from the first one.
+ */
+export function usePicks() {
+  return useQuery({ ...picksQuery, enabled: useIsFocused() });
+}
+
+export function updateCachedDeals(
+  queryClient: QueryClient,
+  update: (deals: DealCard[]) => DealCard[],
+): void {
+  queryClient.setQueryData(picksQuery.queryKey, picks => picks && update(picks));
+  queryClient.setQueryData(
+    dealFeedQuery.queryKey,
+    feed =>
+      feed && { ...feed, pages: feed.pages.map(page => ({ ...page, items: update(page.items) })) },
+  );
+}
+
+export function useSaveDeal(dealId: string) {
+  const queryClient = useQueryClient();
+  const mutationKey = ['deals', 'save', dealId];
+
+  const { mutateAsync } = useMutation({
+    mutationKey,
+    mutationFn: async (id: string) => (await saveDeal({ path: { deal_id: id } })).data,
+    onSuccess({ itemId }, id) {
+      updateCachedDeals(queryClient, deals =>
+        deals.map(deal => (deal.id === id ? { ...deal, savedItemId: itemId } : deal)),
+      );
+      invalidateItemLists(queryClient);
+    },
+    onError(error) {
+      if (hasErrorCode(error, 'deal_ended')) {
+        queryClient.invalidateQueries({ queryKey: ['deals'] });
+      }
+    },
+  });
+
+  // Read by key, because one deal can be on two cards and list cells are recycled.
+  return { save: () => mutateAsync(dealId), isSaving: useIsMutating({ mutationKey }) > 0 };
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DealCard } from '../../api';
+import { Badge, Touchable } from '../../components';
+import { sizes, spacing } from '../../libs/theme';
+import type { Size } from '../../libs/utils/photoFit';
+import { getBadgeKind } from './badgeKind';
+
+export type DealBadgeProps = {
+  deal: DealCard;
+  onExplain: (deal: DealCard) => void;
+  /** The size of the photo in the card's top left corner. */
+  photoSize: Size;
+};
+
+/** Lies over the photo instead of inside it, since a screen reader cannot reach a nested button. */
+export function DealBadge({ deal, onExplain, photoSize }: DealBadgeProps) {
+  const { t } = useTranslation('deals');
+  const label = t(`badge.${getBadgeKind(deal)}`, { percent: deal.discount?.percent });
+
+  return (
+    <View style={[styles.frame, photoSize]}>
+      <Touchable
+        aria-label={label}
+        accessibilityHint={t('badge.hint')}
+        onPress={() => onExplain(deal)}
+        style={styles.target}
+      >
+        <Badge label={label} tone={deal.discount ? 'photoDiscount' : 'photoNeutral'} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  target: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'flex-end',
+    padding: spacing.sm,
+  },
+});
