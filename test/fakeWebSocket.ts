@@ -12,6 +12,18 @@ export class FakeWebSocket {
     FakeWebSocket.instances.push(this);
   }
 
+  static getLatest(): FakeWebSocket {
+    const socket = FakeWebSocket.instances.at(-1);
+    if (!socket) {
+      throw new Error('No WebSocket has been opened');
+    }
+    return socket;
+  }
+
+  receive(message: object): void {
+    this.onmessage?.({ data: JSON.stringify(message) });
+  }
+
   send(message: string): void {
     this.sentMessages.push(message);
   }

@@ -1,12 +1,8 @@
-import {
-  buildSeries,
-  DAY_MS,
-  type ObservedChange,
-  type PriceSeries,
-} from '../src/screens/ItemDetail/chart/priceSeries';
+import type { PriceChange } from '../src/api';
+import { buildSeries, DAY_MS, type PriceSeries } from '../src/screens/ItemDetail/chart/priceSeries';
 
 /** `day` counts from the epoch. */
-export function createChange(day: number, price: number | null, inStock = true): ObservedChange {
+export function createChange(day: number, price: number | null, inStock = true): PriceChange {
   return {
     checkedAt: new Date(day * DAY_MS).toISOString(),
     price: price?.toFixed(2) ?? null,
@@ -14,7 +10,7 @@ export function createChange(day: number, price: number | null, inStock = true):
   };
 }
 
-export function buildTestSeries(changes: ObservedChange[], endDay: number): PriceSeries {
+export function buildTestSeries(changes: PriceChange[], endDay: number): PriceSeries {
   const series = buildSeries(changes, endDay * DAY_MS);
   if (!series) {
     throw new Error('changes must contain at least one price');

@@ -48,5 +48,6 @@ async def build_price_history(session: AsyncSession, item: Item, store: Store) -
         can_check_again=store.price_readable and not item.price_tracked,
         currency=item.currency,
         last_checked_at=item.last_checked_at,
+        next_check_at=item.next_check_at,
         changes=await list_price_changes(session, item),
     )

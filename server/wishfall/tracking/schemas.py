@@ -33,4 +33,5 @@ class PriceHistory(ApiModel):
     can_check_again: bool
     currency: str | None
     last_checked_at: datetime | None
+    next_check_at: datetime | None
     changes: list[PriceChange]

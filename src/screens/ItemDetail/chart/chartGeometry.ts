@@ -3,6 +3,9 @@ import { getPriceTicks } from './priceTicks';
 
 // A sold-out day in a range of years would otherwise be narrower than a pixel.
 const MIN_BAND_WIDTH = 2;
+// Below this average step width, a line of the regular width would merge into a solid block.
+const DENSE_STEP_WIDTH = 4;
+const LINE_WIDTHS = { regular: 2.5, dense: 1.25 };
 
 export type Point = { x: number; y: number };
 export type PlotArea = { left: number; right: number; top: number; bottom: number };
@@ -12,6 +15,7 @@ export type Cursor = Point & { time: number; step: PriceStep };
 export type ChartGeometry = {
   plot: PlotArea;
   linePath: string;
+  lineWidth: number;
   areaPath: string;
   priceTicks: { price: number; y: number }[];
   soldOutBands: Band[];
@@ -56,26 +60,33 @@ function listSoldOutPeriods(steps: PriceStep[]): Interval[] {
   return periods;
 }
 
+export function getAxisPrices(series: PriceSeries, targetPrice: number | null): number[] {
+  const { lowestPrice, highestPrice } = series;
+  return getPriceTicks(
+    Math.min(lowestPrice, targetPrice ?? lowestPrice),
+    Math.max(highestPrice, targetPrice ?? highestPrice),
+  );
+}
+
 export function computeChartGeometry(
   series: PriceSeries,
   targetPrice: number | null,
   plot: PlotArea,
 ): ChartGeometry {
-  const { firstStep, lastStep, lowestPrice, highestPrice } = series;
-  const ticks = getPriceTicks(
-    Math.min(lowestPrice, targetPrice ?? lowestPrice),
-    Math.max(highestPrice, targetPrice ?? highestPrice),
-  );
+  const { firstStep, lastStep } = series;
+  const ticks = getAxisPrices(series, targetPrice);
   const times: Interval = [firstStep.startTime, lastStep.endTime];
   const prices: Interval = [Math.min(...ticks), Math.max(...ticks)];
   const getX = roundCoordinates(createScale(times, [plot.left, plot.right]));
   const getY = roundCoordinates(createScale(prices, [plot.bottom, plot.top]));
   const getTime = createScale([plot.left, plot.right], times);
   const linePath = buildLinePath(series, getX, getY);
+  const isDense = (plot.right - plot.left) / series.steps.length < DENSE_STEP_WIDTH;
 
   return {
     plot,
     linePath,
+    lineWidth: isDense ? LINE_WIDTHS.dense : LINE_WIDTHS.regular,
     areaPath: `${linePath}V${plot.bottom}H${plot.left}Z`,
     priceTicks: ticks.map(price => ({ price, y: getY(price) })),
     soldOutBands: listSoldOutPeriods(series.steps).map(([startTime, endTime]) => ({
@@ -92,6 +103,18 @@ export function computeChartGeometry(
       return { x, y: getY(step.price), time, step };
     },
   };
+}
+
+/** Whether a label of `labelWidth` at the left edge stays clear of the line only above it. */
+export function isSavedLabelAbove({ plot, getCursor }: ChartGeometry, labelWidth: number): boolean {
+  const savedY = getCursor(plot.left).y;
+  return savedY === plot.bottom || getCursor(plot.left + labelWidth).y > savedY;
+}
+
+/** The left edge of a label that is centred on `centerX` as far as `containerWidth` allows. */
+export function getCenteredLeft(centerX: number, labelWidth: number, containerWidth: number) {
+  'worklet';
+  return Math.max(Math.min(centerX - labelWidth / 2, containerWidth - labelWidth), 0);
 }
 
 /** The times at the left edge, the centre and the right edge of the plot. */

@@ -1,3 +1,5 @@
+import type { PriceChange, PriceHistory } from '../../../api';
+
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const CHART_RANGES = ['month', 'quarter', 'all'] as const;
@@ -8,8 +10,6 @@ const RANGE_DURATIONS_MS: Record<ChartRange, number> = {
   quarter: 90 * DAY_MS,
   all: Infinity,
 };
-
-export type ObservedChange = { checkedAt: string; price: string | null; inStock: boolean | null };
 
 /** A period during which price and stock stayed the same. Times are epoch milliseconds. */
 export type PriceStep = { startTime: number; endTime: number; price: number; isSoldOut: boolean };
@@ -41,7 +41,7 @@ function createSeries(steps: PriceStep[], isClipped: boolean): PriceSeries | nul
  * Returns null until a price has been observed. A sold-out page may show no price; its step keeps
  * the previous one, so that the line continues through the shaded period.
  */
-export function buildSeries(changes: ObservedChange[], endTime: number): PriceSeries | null {
+export function buildSeries(changes: PriceChange[], endTime: number): PriceSeries | null {
   const steps: PriceStep[] = [];
   changes.forEach((change, index) => {
     const price = change.price === null ? steps[steps.length - 1]?.price : Number(change.price);
@@ -61,11 +61,25 @@ export function buildSeries(changes: ObservedChange[], endTime: number): PriceSe
   return createSeries(steps, false);
 }
 
+/**
+ * A tracked price is drawn up to `now`, and any other only up to its last check. A first
+ * observation stays a single point until a second check confirms it.
+ */
+export function buildHistorySeries(history: PriceHistory, now: number): PriceSeries | null {
+  const { changes, lastCheckedAt, status } = history;
+  if (lastCheckedAt === null) {
+    return null;
+  }
+  const isCheckedOnce = changes[0]?.checkedAt === lastCheckedAt;
+  const endTime = status === 'active' && !isCheckedOnce ? now : Date.parse(lastCheckedAt);
+  return buildSeries(changes, endTime);
+}
+
 export function getDuration({ firstStep, lastStep }: PriceSeries): number {
   return lastStep.endTime - firstStep.startTime;
 }
 
-export function exceedsRange(series: PriceSeries, range: ChartRange): boolean {
+function exceedsRange(series: PriceSeries, range: ChartRange): boolean {
   return getDuration(series) > RANGE_DURATIONS_MS[range];
 }
 
