@@ -39,11 +39,12 @@ export function createFakeBilling(): FakeBilling {
   }
 
   function recordPurchase(productId: string, accountId: string): Purchase {
+    const id = `${accountId}-${billing.ownedPurchases.length + 1}`;
     const purchase: Purchase = {
-      id: `${accountId}:${billing.ownedPurchases.length + 1}`,
+      id,
       productId,
       store: 'google',
-      receipt: billing.outcome === 'refused' ? 'refused' : `valid:${productId}:${accountId}`,
+      receipt: billing.outcome === 'refused' ? 'refused' : `fake:${productId}:${id}`,
     };
     billing.ownedPurchases.push(purchase);
     billing.unfinishedPurchases.push(purchase);

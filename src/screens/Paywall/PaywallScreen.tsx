@@ -1,5 +1,47 @@
-import { Header, Screen } from '../../components';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PaywallScreen() {
-  return <Screen header={<Header />}>{null}</Screen>;
+import { Header, QueryView, Screen, useShowToast } from '../../components';
+import { useAccount } from '../../libs/hooks/useAccount';
+import type { ScreenProps } from '../../navigation/routes';
+import { AlreadyPro } from './AlreadyPro';
+import { PlanOffer } from './PlanOffer';
+import { PlanOptionsSkeleton } from './PlanOptions';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  const { t } = useTranslation('paywall');
+  const showToast = useShowToast();
+  const accountResult = useAccount();
+  const { data: account, refetch } = accountResult;
+  const [wasFree, setWasFree] = useState(false);
+  if (account?.plan === 'free' && !wasFree) {
+    setWasFree(true);
+  }
+  // A purchase, a restore and the approval of a pending payment all end here.
+  const hasUpgraded = wasFree && account?.plan === 'pro';
+  const isFocused = useIsFocused();
+
+  // A 402 can open this screen while the cache still holds a plan that has lapsed.
+  useEffect(() => {
+    refetch();
+  }, [refetch]);
+
+  useEffect(() => {
+    if (hasUpgraded && isFocused) {
+      showToast({ message: t('success') });
+      navigation.goBack();
+    }
+  }, [hasUpgraded, isFocused, navigation, showToast, t]);
+
+  if (account && wasFree) {
+    return <PlanOffer account={account} />;
+  }
+  return (
+    <Screen header={<Header leading="close" />} scrollable>
+      <QueryView query={accountResult} skeleton={<PlanOptionsSkeleton />}>
+        {({ proExpiresAt }) => <AlreadyPro expiresAt={proExpiresAt} />}
+      </QueryView>
+    </Screen>
+  );
 }

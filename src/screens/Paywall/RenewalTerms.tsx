@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { Text, Touchable } from '../../components';
+import { useErrorToast } from '../../libs/hooks/useErrorToast';
+import { sizes, spacing } from '../../libs/theme';
+import { useLanguage } from '../../locales';
+import { usePlatform, type BillingProduct } from '../../services/platform';
+
+const LEGAL_PAGES = ['terms', 'privacy'] as const;
+
+export function RenewalTerms({ product }: { product: BillingProduct | undefined }) {
+  const { t } = useTranslation('paywall');
+  const { apiUrl } = usePlatform();
+  const language = useLanguage();
+  const showError = useErrorToast();
+
+  return (
+    <View>
+      {product && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t(`renewal.${product.period}`, { price: product.displayPrice })}
+        </Text>
+      )}
+      <View style={styles.links}>
+        {LEGAL_PAGES.map(page => (
+          <Touchable
+            key={page}
+            role="link"
+            onPress={() => Linking.openURL(`${apiUrl}/${page}?lang=${language}`).catch(showError)}
+            style={styles.link}
+          >
+            <Text variant="caption" color="textSecondary" style={styles.linkText}>
+              {t(page)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The links' touch targets extend into the footer's padding.
+  links: { flexDirection: 'row', justifyContent: 'center', marginBottom: -spacing.md },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  linkText: { textDecorationLine: 'underline' },
+});
