@@ -2,6 +2,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.accounts.errors import InvalidCredentialsError
+from wishfall.accounts.locks import lock_user
 from wishfall.accounts.models import User
 from wishfall.accounts.service import verify_credentials
 from wishfall.capture.models import Preview
@@ -26,7 +27,7 @@ async def confirm_password(session: AsyncSession, user: User, password: str) -> 
 async def delete_user(session: AsyncSession, user: User) -> list[str]:
     """Delete every row of `user`, and return the names of the photos to delete after the commit."""
     # The lock makes a concurrent save finish first, so that its photo is listed too.
-    await session.exec(select(User.id).where(User.id == user.id).with_for_update())
+    await lock_user(session, user.id)
     photo_names = [
         *await session.exec(select(Item.photo_name).where(Item.user_id == user.id)),
         *await session.exec(select(Preview.photo_name).where(Preview.user_id == user.id)),
