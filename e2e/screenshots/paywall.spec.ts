@@ -32,7 +32,7 @@ describeVariants(() => {
 
   test('Paywall from Profile', async ({ page, openApp, t, capture }) => {
     await openApp('/profile');
-    const goProButton = page.getByRole('button', { name: t('profile:plan.goPro') });
+    const goProButton = page.getByRole('button', { name: t('profile:plan.upgrade') });
     await expect(goProButton).toBeVisible();
 
     await configureAppStore(page, { isAvailable: false });
