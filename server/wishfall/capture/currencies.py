@@ -75,7 +75,9 @@ def _build_symbol_pattern() -> str:
     words = sorted((symbol for symbol in symbols if len(symbol) > 1), key=len, reverse=True)
     signs = "".join(symbol for symbol in symbols if len(symbol) == 1)
     alternatives = "|".join(map(re.escape, words))
-    return rf"(?:(?<![^\W\d])(?:{alternatives})(?![^\W\d])|[{re.escape(signs)}])"
+    # The lookahead rejects most positions before the long alternation is tried.
+    initials = re.escape("".join(sorted({symbol[0] for symbol in symbols})))
+    return rf"(?=[{initials}])(?:(?<![^\W\d])(?:{alternatives})(?![^\W\d])|[{re.escape(signs)}])"
 
 
 CURRENCY_SYMBOL = re.compile(_build_symbol_pattern(), re.IGNORECASE)

@@ -36,6 +36,7 @@ _SYMBOL = rf"(?P<symbol>{CURRENCY_SYMBOL.pattern})"
 _SYMBOL_BEFORE_AMOUNT = re.compile(rf"{_SYMBOL}[.:]?{_GAP}\Z", re.IGNORECASE)
 _SYMBOL_AFTER_AMOUNT = re.compile(rf"(?:[.,][-–—]{{1,2}})?{_GAP}{_SYMBOL}", re.IGNORECASE)
 _GAP_BEFORE_DIGIT = re.compile(rf"{_GAP}\d")
+_FREE_OF_CHARGE = re.compile(r"\W*(?:free|gratis|kostenlos|безкоштовно)\W*", re.IGNORECASE)
 _RANGE_SEPARATOR = re.compile(r"\s*(?:[-–—]|to|do|до|bis)\s*")
 
 
@@ -67,11 +68,10 @@ def parse_amount(text: str) -> Decimal | None:
     """
     matches = find_amounts(text)
     if not matches:
-        return None
+        return Decimal(0) if _FREE_OF_CHARGE.fullmatch(text) else None
     index = next((index for index, match in enumerate(matches) if match.symbol), 0)
-    if index > 0 and _RANGE_SEPARATOR.fullmatch(text, matches[index - 1].end, matches[index].start):
-        is_ascending = matches[index - 1].amount < matches[index].amount
-        return matches[index - 1 if is_ascending else index].amount
+    if index > 0 and _is_range(matches[index - 1], matches[index], text):
+        index -= 1
     return matches[index].amount
 
 
@@ -80,6 +80,11 @@ def parse_currency(text: str) -> str | None:
     symbols = [text.strip(), *CURRENCY_SYMBOL.findall(text)]
     candidates = [currencies for symbol in symbols if (currencies := get_currencies(symbol))]
     return min(candidates, key=len)[0] if candidates else None
+
+
+def _is_range(lower: PriceMatch, upper: PriceMatch, text: str) -> bool:
+    has_separator = _RANGE_SEPARATOR.fullmatch(text, lower.end, upper.start) is not None
+    return has_separator and lower.amount < upper.amount
 
 
 def _attach_symbol(number: re.Match[str], previous_end: int) -> PriceMatch:

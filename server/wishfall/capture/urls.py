@@ -17,7 +17,9 @@ _TRACKING_PARAMETERS = (
 _STORE_TRACKING_PARAMETERS = {
     "aliexpress": "spm scm* algo_* aff_* sk terminal_id gatewayadapt",
     "allegro": "bi_* referrer emission_unit_id reco_id sid clickid ref",
-    "amazon": "ref ref_ social_share tag linkcode pd_rd_* pf_rd_* qid sr th",
+    "amazon": (
+        "ref ref_ social_share tag linkcode pd_rd_* pf_rd_* qid sr th crid sprefix keywords dib*"
+    ),
     "otto": "actionid affiliateid campid",
     "rozetka": "afclid",
     "temu": "_x_* _oak_* refer_* _bg_fs share_img from_share",

@@ -25,10 +25,13 @@ _STRIKETHROUGH_TAGS = frozenset({"s", "del", "strike"})
 _STRIKETHROUGH_STYLE = re.compile(r"(?:^|\s|decoration(?:-line)?:)line-through")
 _STRIKETHROUGH_DEPTH = 4
 _MAX_TEXT_NODE_COUNT = 50
+_MAX_TEXT_NODE_LENGTH = 1000
 
 
 def get_text(element: Element) -> str:
-    return normalize_text(" ".join(islice(element.itertext(), _MAX_TEXT_NODE_COUNT)))
+    """Return the beginning of the element's text, with a space between text nodes."""
+    text_nodes = islice(element.itertext(), _MAX_TEXT_NODE_COUNT)
+    return normalize_text(" ".join(text.strip()[:_MAX_TEXT_NODE_LENGTH] for text in text_nodes))
 
 
 def get_names(element: Element) -> str:

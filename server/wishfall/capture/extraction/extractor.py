@@ -30,7 +30,7 @@ def extract_product(html: str, url: str) -> ExtractedProduct:
     if page is None:
         return ExtractedProduct()
     product = read_amazon_product(page) or _read_product(page)
-    if product.price is None and is_block_page(page, html):
+    if is_block_page(page, html, has_price=product.price is not None):
         return ExtractedProduct(is_blocked=True)
     return product
 

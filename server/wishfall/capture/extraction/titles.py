@@ -32,7 +32,7 @@ def find_heading(page: Page, product_name: str | None) -> Element | None:
 def choose_title(page: Page, heading: Element | None, product_name: str | None) -> str | None:
     """Prefer the heading: markup names and page titles often carry search keywords."""
     heading_text = "" if heading is None else get_text(heading)
-    if product_name and _is_better_than_heading(product_name, heading_text):
+    if product_name and _is_better_than_heading(product_name, heading_text, page):
         title = product_name
     elif heading_text and (product_name or _agrees_with_preview(heading_text, page)):
         title = heading_text
@@ -76,11 +76,12 @@ def _has_hidden_lineage(element: Element) -> bool:
     return any(map(is_hidden, [element, *element.iterancestors()]))
 
 
-def _is_better_than_heading(product_name: str, heading_text: str) -> bool:
+def _is_better_than_heading(product_name: str, heading_text: str, page: Page) -> bool:
     """A heading can be unrelated, or can append badges and links to the name."""
-    is_unrelated = calculate_similarity(product_name, heading_text) < _MIN_HEADING_SIMILARITY
-    is_prefix = heading_text.startswith(product_name) and len(product_name) > len(heading_text) / 2
-    return is_unrelated or is_prefix
+    if calculate_similarity(product_name, heading_text) < _MIN_HEADING_SIMILARITY:
+        name_similarity = page.calculate_title_similarity(product_name)
+        return name_similarity >= page.calculate_title_similarity(heading_text)
+    return heading_text.startswith(product_name) and len(product_name) > len(heading_text) / 2
 
 
 def _agrees_with_preview(heading_text: str, page: Page) -> bool:

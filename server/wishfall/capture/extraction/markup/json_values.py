@@ -12,7 +12,7 @@ JsonObject: TypeAlias = dict[str, object]
 
 # `strict=False` accepts the raw line breaks that templates leave inside descriptions.
 _DECODER = json.JSONDecoder(strict=False, parse_float=Decimal)
-_PLAIN_DECIMAL = re.compile(r"\d{1,15}(?:\.\d+)?")
+_PLAIN_DECIMAL = re.compile(r"\d{1,15}(?:\.\d+)?(?:[eE][+-]?\d{1,3})?")
 _MAX_AMOUNT_TEXT_LENGTH = 100
 _MAX_LIST_LENGTH = 500
 

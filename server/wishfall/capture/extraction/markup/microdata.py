@@ -14,7 +14,7 @@ _PROPERTIES = _AMOUNT_PROPERTIES | {
 }
 _VALUE_ATTRIBUTES = ("content", "data-src", "src", "href", "value")
 _MAX_PROPERTY_COUNT = 2000
-_MAX_PRICE_ELEMENT_COUNT = 30
+_MAX_VALUE_ELEMENT_COUNT = 30
 
 
 def read_microdata_nodes(page: Page) -> list[JsonObject]:
@@ -53,6 +53,8 @@ def _is_top_level(scope: Element) -> bool:
 
 
 def _read_value(element: Element, name: str) -> object:
+    if not is_small(element, _MAX_VALUE_ELEMENT_COUNT):
+        return element.get("content")
     if name in _AMOUNT_PROPERTIES:
         return _read_amount(element)
     attributes = ("content",) if name == "name" else _VALUE_ATTRIBUTES
@@ -60,6 +62,6 @@ def _read_value(element: Element, name: str) -> object:
 
 
 def _read_amount(element: Element) -> object:
-    if is_struck_through(element) or not is_small(element, _MAX_PRICE_ELEMENT_COUNT):
+    if is_struck_through(element):
         return None
     return element.get("content") or parse_amount(read_text_flow([element]).text)

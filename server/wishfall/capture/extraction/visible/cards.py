@@ -1,5 +1,6 @@
 """Recognizes the cards that advertise other products, whatever their class names."""
 
+import re
 from collections import Counter
 
 from wishfall.capture.extraction.dom import (
@@ -13,13 +14,16 @@ from wishfall.capture.extraction.page import Page
 from wishfall.capture.extraction.variants import has_same_path
 
 _MAX_CARD_DEPTH = 7
+_MAX_CARD_TARGET_COUNT = 5
 _MAX_CARD_ELEMENT_COUNT = 120
-_NON_PAGE_REFERENCES = ("#", "?", "javascript:", "mailto:", "tel:")
+_NON_PAGE_REFERENCE = re.compile(
+    r"^(?:$|[#?]|javascript:|mailto:|tel:)|\.(?:jpe?g|png|webp|avif|gif|pdf)(?:$|\?)", re.IGNORECASE
+)
 
 
 class CardDetector:
     def __init__(self, page: Page, heading: Element | None = None) -> None:
-        self._page_url = page.url
+        self._page = page
         self._is_card_by_element: dict[Element, bool] = {}
         self._main_containers = {page.root, *page.root.iterfind("body")}
         if heading is not None:
@@ -44,12 +48,13 @@ class CardDetector:
         if next(element.iter("a"), None) is None or not is_small(element, _MAX_CARD_ELEMENT_COUNT):
             return False
         links = [link for link in element.iter("a") if self._leads_to_other_page(link)]
-        if not links:
+        link_counts = Counter(link.get("href") for link in links)
+        if not 0 < len(link_counts) <= _MAX_CARD_TARGET_COUNT:
             return False
         has_image = next(element.iter("img"), None) is not None
         if links[0] is element:
             return has_image or _has_twin(element)
-        has_repeated_link = max(Counter(link.get("href") for link in links).values()) > 1
+        has_repeated_link = max(link_counts.values()) > 1
         return (
             any(map(_is_title_link, links))
             or (has_image and has_repeated_link)
@@ -58,8 +63,11 @@ class CardDetector:
 
     def _leads_to_other_page(self, link: Element) -> bool:
         reference = link.get("href", "").strip()
-        is_page = bool(reference) and not reference.startswith(_NON_PAGE_REFERENCES)
-        return is_page and not has_same_path(reference, self._page_url)
+        # Links to other sites are lenders' and payment providers' logos beside the main price.
+        is_external = "//" in reference and self._page.host not in reference
+        if is_external or _NON_PAGE_REFERENCE.search(reference):
+            return False
+        return not has_same_path(reference, self._page.url)
 
 
 def _is_title_link(link: Element) -> bool:

@@ -24,8 +24,7 @@ def find_lowest_price_roles(matches: list[PriceMatch], text: str) -> dict[PriceM
             continue
         label_end = match.start if match.start > label_start else text.find("\n", label_start)
         label = text[label_start : label_end if label_end > 0 else None].strip().lower()
-        # Without a colon, a label beside the first amount is an advertising badge.
-        if match is not matches[0] or label.endswith(":"):
+        if match is not matches[0] or (match.start > label_start and not _is_badge(label)):
             roles.setdefault(match, _classify_label(label))
     return roles
 
@@ -53,9 +52,14 @@ def _find_labelled_amount(
     separator = text[preceding.end : label_start] if preceding else ""
     if _WORD_CHARACTER.search(_PERCENTAGE.sub("", separator)):
         preceding = None
-    if following and preceding and ":" not in label:
+    if following and preceding and preceding is not matches[0] and ":" not in label:
         return preceding if separator.count("\n") < label.count("\n") else following
     return following or preceding
+
+
+def _is_badge(label: str) -> bool:
+    """Words such as "Lowest price in 30 days" beside the first amount advertise that amount."""
+    return not label.endswith(":") and not wordings.BEFORE_REDUCTION.search(label)
 
 
 def _classify_label(label: str) -> PriceRole:

@@ -6,6 +6,7 @@ from decimal import Decimal
 from itertools import islice
 
 from wishfall.capture.extraction.dom import get_lineage, get_names
+from wishfall.capture.extraction.visible import wordings
 from wishfall.capture.extraction.visible.models import PriceRole, VisiblePrice
 from wishfall.capture.extraction.visible.region import Region
 from wishfall.capture.extraction.visible.roles import classify_prices
@@ -73,10 +74,13 @@ def are_paired(first: VisiblePrice, second: VisiblePrice) -> bool:
 
 
 def _is_money(match: PriceMatch, segment: Segment) -> bool:
+    """Without a symbol, a number needs a lowest-price label or an element named as a price."""
     if not match.amount:
         return False
     if match.symbol:
         return True
+    if match.end == segment.end and ":" in segment.text:
+        return bool(wordings.LOWEST_PRICE_LABEL.search(segment.text))
     return bool(_BARE_AMOUNT.fullmatch(segment.text)) and _is_named_price(segment, depth=2)
 
 
@@ -92,7 +96,7 @@ def _is_near_heading(price: VisiblePrice) -> bool:
 
 def _is_reduction(price: VisiblePrice, other: VisiblePrice) -> bool:
     return (
-        other.role is PriceRole.CURRENT
+        other.role.is_payable
         and len({price.symbol, other.symbol} - {None}) <= 1
         and are_paired(price, other)
         and price.amount * _MIN_REDUCED_SHARE <= other.amount < price.amount

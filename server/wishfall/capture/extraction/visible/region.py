@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import chain, islice
 
 from wishfall.capture.extraction.dom import (
@@ -23,6 +24,7 @@ _EXCLUDED_NAME = re.compile(
     r"|mini-?cart|cart-drawer|breadcrumb|cookie|newsletter|announcement"
     r"|filters|facet|price.?filter"
 )
+_MAX_NAMES_LENGTH = 300
 _PRECEDING_DEPTH = 3
 _MAX_PRECEDING_ELEMENT_COUNT = 60
 
@@ -73,8 +75,14 @@ def _is_excluded(element: Element) -> bool:
         return True
     if len(element) == 0 or element.tag in ("html", "body"):
         return False
-    names = f"{element.tag} {element.get('class', '')} {element.get('id', '')}".lower()
-    return bool(_EXCLUDED_NAME.search(names)) or _is_recommendation_heading(element[0])
+    names = f"{element.tag} {element.get('class')} {element.get('id')}"[:_MAX_NAMES_LENGTH]
+    return _has_excluded_name(names) or _is_recommendation_heading(element[0])
+
+
+# Class lists repeat within a page, and this search dominates the traversal's time.
+@lru_cache(maxsize=4096)
+def _has_excluded_name(names: str) -> bool:
+    return bool(_EXCLUDED_NAME.search(names.lower()))
 
 
 def _is_recommendation_heading(element: Element) -> bool:

@@ -22,8 +22,8 @@ from wishfall.capture.extraction.dom import (
 )
 
 _NON_TEXT_TAGS = frozenset({"noscript", "template", "select", "textarea", "iframe", "head"})
-_MAX_SEGMENT_COUNT = 200
-_MAX_TAG_COUNT = 4000
+_MAX_SEGMENT_COUNT = 150
+_MAX_TAG_COUNT = 3000
 _MAX_SEGMENT_LENGTH = 200
 
 _INTEGER_END = re.compile(r"(?<![\d.,])(?:\d+|\d{1,3}(?:[.,]\d{3})+)[.,]?$")

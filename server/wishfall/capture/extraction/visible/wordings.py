@@ -15,7 +15,7 @@ LOWEST_PRICE_LABEL = _compile_phrases(
     r"lowest (?:\w+ )?price|30.day (?:low|best)|last lowest",
     r"najniższa\s+cena|cena z (?:ostatnich )?30 dni",
     r"найнижча ціна|мінімальна ціна за",
-    r"30.tage.(?:best|tiefst)preis|(?:niedrigster|günstigster|bester) (?:gesamt)?preis",
+    r"30.tage.(?:best|tiefst)preis|(?:letzter )?(?:niedrigster|günstigster) (?:gesamt)?preis",
     r"nejnižší cena|najnižšia cena|prix le plus bas|precio más bajo|prezzo più basso|laagste prijs",
 )
 # Polish stores shorten the statutory label; in other languages these words promise no period.
@@ -51,6 +51,7 @@ OTHER_AMOUNT_LABEL = _compile_phrases(
     r"доставк|замовлен|заказ|економ|эконом|знижка|скидка|вигода|ррц|кредит|частин|розстроч",
     r"рассроч|кешбек|кэшб|бонус|гаранті",
     r"versand|lieferung|bestellwert|spar(?:en|st)\b|ersparnis|uvp|unverb|grundpreis|raten?\b|mtl",
+    r"or more|lub więcej|або більше|или более|(?:od|ab|від) \d+ (?:szt|stück|шт)",
     r"doprav|ušetří|livraison|envío|spedizione",
 )
 # A badge beside the price, as opposed to the label of a fee or a threshold.
