@@ -32,7 +32,8 @@ def create_database_if_missing(database_url: str) -> None:
     name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+            connection.execute(statement.format(sql.Identifier(name)))
 
 
 def drop_database(database_url: str) -> None:

@@ -2,10 +2,12 @@
 
 import base64
 from collections.abc import Callable, Sequence
+from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
+from uuid import UUID
 
 from fastapi import Query
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 
 from wishfall.errors import InvalidRequestError
@@ -18,6 +20,12 @@ SortKey = TypeVar("SortKey")
 
 CursorParameter = Annotated[str | None, Query(max_length=300)]
 LimitParameter = Annotated[int, Query(ge=1, le=200)]
+
+# The bounds keep a forged cursor from overflowing in the conversion to UTC.
+CursorTimestamp = Annotated[
+    AwareDatetime, Field(gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+]
+TIMESTAMP_SORT_KEY = TypeAdapter(tuple[CursorTimestamp, UUID])
 
 
 class Page(ApiModel, Generic[Row]):

@@ -2,13 +2,17 @@ import { keychainTokenStorage } from './tokenStorage.service';
 
 jest.mock('react-native-keychain', () => {
   const credentialsByService = new Map();
-  type Options = { service: string };
   return {
     ACCESSIBLE: {},
-    getGenericPassword: async ({ service }: Options) => credentialsByService.get(service) ?? false,
-    setGenericPassword: async (username: string, password: string, { service }: Options) =>
-      credentialsByService.set(service, { username, password }),
-    resetGenericPassword: async ({ service }: Options) => credentialsByService.delete(service),
+    getGenericPassword: async ({ service }: { service: string }) =>
+      credentialsByService.get(service) ?? false,
+    setGenericPassword: async (
+      username: string,
+      password: string,
+      { service }: { service: string },
+    ) => credentialsByService.set(service, { username, password }),
+    resetGenericPassword: async ({ service }: { service: string }) =>
+      credentialsByService.delete(service),
   };
 });
 
