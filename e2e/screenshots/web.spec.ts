@@ -107,6 +107,7 @@ describeVariants(() => {
         note: 'Your company is the best gift.\nIf you would like to bring more, here are some ideas.',
       },
     );
+    await reserveAsAnotherGuest(account, event, 1);
     await page.goto(event.url);
     await captureSizes('guest-long-text');
   });

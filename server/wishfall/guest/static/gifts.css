@@ -87,13 +87,16 @@
 }
 
 .gift-price {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  gap: 0 8px;
   margin-top: 2px;
   font-size: 1rem;
   font-weight: 700;
 }
 
 .gift-price .metadata {
-  display: inline-block;
   font-weight: 400;
 }
 
@@ -143,6 +146,7 @@
   display: none;
 }
 
+main:not(:has([data-reservation='other'])) .gift-filter,
 main:has(#hide-reserved:checked) [data-reservation='other'] {
   display: none;
 }

@@ -122,12 +122,34 @@ main {
 .dialog-header {
   display: flex;
   align-items: center;
-  justify-content: space-between;
+  gap: 10px;
   margin-block: -8px;
 }
 
+.success-mark {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 28px;
+  height: 28px;
+  border-radius: 50%;
+  background: var(--success);
+  color: var(--background);
+  animation: grow-in 0.35s cubic-bezier(0.3, 1.6, 0.6, 1);
+}
+
+.success-mark .icon {
+  stroke-width: 2.8;
+}
+
+@keyframes grow-in {
+  from {
+    scale: 0.3;
+  }
+}
+
 .dialog-header .text-button {
-  margin-right: -10px;
+  margin-inline: auto -10px;
   font-size: 1.25rem;
 }
 

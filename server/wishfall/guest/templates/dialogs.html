@@ -1,7 +1,8 @@
 {% from "web/icons.html" import icon %}
 
-{% macro dialog_header(name, title) -%}
+{% macro dialog_header(name, title, is_success=false) -%}
 <div class="dialog-header">
+  {% if is_success %}<span class="success-mark">{{ icon("checkmark") }}</span>{% endif %}
   <h2 id="{{ name }}-title">{{ title }}</h2>
   <button type="button" class="text-button" data-action="close" aria-label="{{ translate('close') }}">{{ icon("close") }}</button>
 </div>
@@ -18,12 +19,13 @@
     </div>
     <p class="notice notice-danger" role="alert" hidden></p>
     <button type="submit" class="button">{{ translate("reserve.submit") }}</button>
+    <button type="button" id="choose-another" class="button" data-action="close" hidden>{{ translate("reserve.chooseAnother") }}</button>
   </form>
 </dialog>
 
 <dialog id="reserved-dialog" class="dialog" aria-labelledby="reserved-title">
   <div class="stack">
-    {{ dialog_header("reserved", translate("reserved.title")) }}
+    {{ dialog_header("reserved", translate("reserved.title"), is_success=true) }}
     <div class="gift-row"></div>
     <p class="secondary">{{ translate("notPurchase") }}</p>
     <a id="reserved-buy" class="button" href="/" target="_blank" rel="noopener noreferrer nofollow">{{ translate("gift.buy") }}{{ icon("open") }}</a>

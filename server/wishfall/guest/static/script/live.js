@@ -40,7 +40,9 @@ async function loadSnapshot() {
     tokens.flatMap((token, index) => states[index].ownGiftIds.map(giftId => [giftId, token])),
   );
   renderPage();
-  reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+  if (socket?.readyState === WebSocket.OPEN) {
+    reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+  }
 }
 
 export function synchronizePage() {
@@ -60,7 +62,7 @@ function handleMessage(event) {
 function scheduleReconnect() {
   socket = undefined;
   // The jitter spreads the reconnections of many pages after a server restart.
-  setTimeout(connectSocket, reconnectDelayMs * (1 + Math.random()));
+  setTimeout(resumeUpdates, reconnectDelayMs * (1 + Math.random()));
   reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
 }
 
@@ -72,4 +74,12 @@ export function connectSocket() {
   socket.addEventListener('open', synchronizePage);
   socket.addEventListener('message', handleMessage);
   socket.addEventListener('close', scheduleReconnect);
+}
+
+/** Does not wait for the socket, so that the page polls where a network blocks WebSockets. */
+export function resumeUpdates() {
+  if (navigator.onLine && !document.hidden) {
+    connectSocket();
+    synchronizePage();
+  }
 }

@@ -1,5 +1,5 @@
 import { runPendingTask } from './dom.js';
-import { connectSocket, synchronizePage } from './live.js';
+import { connectSocket, resumeUpdates, synchronizePage } from './live.js';
 import { openReportDialog } from './report.js';
 import {
   cancelReservation,
@@ -43,18 +43,11 @@ function loadOwnReservations() {
   }
 }
 
-// A suspended tab and an offline browser both miss messages.
-function resumePage() {
-  renderPage();
-  if (navigator.onLine && !document.hidden) {
-    connectSocket();
-    synchronizePage();
-  }
-}
-
 document.addEventListener('click', handleClick);
-document.addEventListener('visibilitychange', resumePage);
-window.addEventListener('online', resumePage);
+// A suspended tab and an offline browser both miss messages.
+document.addEventListener('visibilitychange', resumeUpdates);
+window.addEventListener('online', resumeUpdates);
+window.addEventListener('online', renderPage);
 window.addEventListener('offline', renderPage);
 window.addEventListener('hashchange', loadOwnReservations);
 

@@ -1,11 +1,15 @@
-import { createReservation, deleteReservation, getErrorMessage } from './api.js';
+import { ApiError, createReservation, deleteReservation, getErrorMessage } from './api.js';
 import { getElement, messages, runPendingTask, setFormError, showToast } from './dom.js';
 import { synchronizePage } from './live.js';
 import { buildPrivateLink, getReservationToken, isStorageBlocked } from './tokens.js';
 import { getGiftId, reservations, setGiftReserved } from './view.js';
 
+const UNAVAILABLE_GIFT_CODES = ['already_reserved', 'gift_not_found'];
+
 const reserveDialog = getElement('#reserve-dialog', HTMLDialogElement);
 const reserveForm = getElement('#reserve-form', HTMLFormElement);
+const submitButton = getElement('[type=submit]', HTMLElement, reserveForm);
+const chooseAnotherButton = getElement('#choose-another', HTMLElement);
 const reservedDialog = getElement('#reserved-dialog', HTMLDialogElement);
 const privateLinkInput = getElement('#private-link', HTMLInputElement);
 const copyLabel = getElement('#copy-label', HTMLElement);
@@ -34,6 +38,16 @@ export function openReservedDialog(card) {
   openGiftDialog(reservedDialog, card);
 }
 
+/** @param {unknown} error */
+function showReserveError(error) {
+  setFormError(reserveForm, getErrorMessage(error));
+  if (error instanceof ApiError && UNAVAILABLE_GIFT_CODES.includes(error.code)) {
+    submitButton.hidden = true;
+    chooseAnotherButton.hidden = false;
+    chooseAnotherButton.focus();
+  }
+}
+
 /** @param {HTMLElement} card */
 async function reserveGift(card) {
   const giftId = getGiftId(card);
@@ -47,7 +61,7 @@ async function reserveGift(card) {
     reserveDialog.close();
     openReservedDialog(card);
   } catch (error) {
-    setFormError(reserveForm, getErrorMessage(error));
+    showReserveError(error);
   }
   synchronizePage();
 }
@@ -55,9 +69,11 @@ async function reserveGift(card) {
 /** @param {HTMLElement} card */
 export function openReserveDialog(card) {
   setFormError(reserveForm, '');
+  submitButton.hidden = false;
+  chooseAnotherButton.hidden = true;
   reserveForm.onsubmit = event => {
     event.preventDefault();
-    runPendingTask(getElement('[type=submit]', HTMLElement, reserveForm), () => reserveGift(card));
+    runPendingTask(submitButton, () => reserveGift(card));
   };
   openGiftDialog(reserveDialog, card);
 }

@@ -78,11 +78,16 @@ export function setGiftReserved(giftId, isReserved) {
 
 /** @param {Document} page A newer rendering of this page. */
 export function replaceContent(page) {
+  const newContent = getElement('#event', HTMLElement, page);
+  if (newContent.dataset.state === 'removed') {
+    // The dialogs and the document's head hold the event's content too.
+    location.reload();
+  }
   const focusedId = document.activeElement?.id ?? '';
   if (document.querySelector('#hide-reserved:checked')) {
     page.querySelector('#hide-reserved')?.setAttribute('checked', '');
   }
   document.title = page.title;
-  getEventElement().replaceWith(getElement('#event', HTMLElement, page));
+  getEventElement().replaceWith(newContent);
   document.getElementById(focusedId)?.focus({ preventScroll: true });
 }
