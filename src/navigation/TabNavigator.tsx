@@ -10,6 +10,7 @@ import { Icon } from '../components';
 import { usePurchaseSync } from '../libs/hooks/usePurchaseSync';
 import { useLiveUpdates } from '../libs/hooks/useLiveUpdates';
 import { useSharedLinks } from '../libs/hooks/useSharedLinks';
+import { useAppOpenCounter } from '../libs/hooks/useUsageStatistics';
 import { fontFamilies, sizes, useTheme } from '../libs/theme';
 import { DealsScreen } from '../screens/Deals/DealsScreen';
 import { EventsScreen } from '../screens/Events/EventsScreen';
@@ -40,6 +41,7 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
 
   // The tabs stay mounted below every other screen, so these run for the whole session.
+  useAppOpenCounter();
   useLiveUpdates();
   usePurchaseSync();
   useSharedLinks();

@@ -36,7 +36,7 @@ export function createQueryClient(): QueryClient {
         retryDelay: RETRY_DELAY_MS,
       },
       // The default network mode would queue an offline mutation and send it on reconnect.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }

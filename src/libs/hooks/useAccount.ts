@@ -1,6 +1,15 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getAccount, updateAccount, type Account, type AccountUpdate } from '../../api';
+import {
+  deleteAccount,
+  exportAccount,
+  getAccount,
+  updateAccount,
+  type Account,
+  type AccountUpdate,
+} from '../../api';
+import { usePlatform } from '../../services/platform';
+import { useSession } from './useSession';
 
 export const accountQuery = queryOptions({
   queryKey: ['account'],
@@ -40,5 +49,26 @@ export function useUpdateAccount() {
         queryClient.invalidateQueries({ queryKey });
       }
     },
+  });
+}
+
+export function useExportAccount() {
+  const { shareSheet } = usePlatform();
+
+  return useMutation({
+    async mutationFn() {
+      const { data } = await exportAccount();
+      const text = JSON.stringify(data, null, 2);
+      await shareSheet.shareFile({ name: 'wishfall.json', mimeType: 'application/json', text });
+    },
+  });
+}
+
+export function useDeleteAccount() {
+  const session = useSession();
+
+  return useMutation({
+    mutationFn: (password: string) => deleteAccount({ body: { password } }),
+    onSuccess: () => session.signOut(),
   });
 }

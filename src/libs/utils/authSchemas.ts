@@ -13,7 +13,7 @@ function createEmailSchema(t: TFunction<'auth'>) {
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, t('validation.emailInvalid'));
 }
 
-export function createPasswordSchema(t: TFunction<'auth'>) {
+function createPasswordSchema(t: TFunction<'auth'>) {
   return z
     .string()
     .min(1, t('validation.passwordRequired'))
@@ -34,4 +34,8 @@ export function createSignUpSchema(t: TFunction<'auth'>) {
 
 export function createPasswordResetSchema(t: TFunction<'auth'>) {
   return z.object({ email: createEmailSchema(t) });
+}
+
+export function createAccountDeletionSchema(t: TFunction<'auth'>) {
+  return z.object({ password: createPasswordSchema(t) });
 }

@@ -1,0 +1,9 @@
+import { useUpdateAccount, type AccountChanges } from '../../libs/hooks/useAccount';
+import { useErrorToast } from '../../libs/hooks/useErrorToast';
+
+export function useSaveSetting(): (changes: AccountChanges) => void {
+  const updateAccount = useUpdateAccount();
+  const showError = useErrorToast();
+  // `mutate` would report only the last of several quick changes.
+  return changes => updateAccount.mutateAsync(changes).catch(showError);
+}
