@@ -85,7 +85,7 @@ export function ListRow({
 }
 
 const useStyles = createStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dividedRow: { borderBottomWidth: 1, borderBottomColor: colors.border },
   content: {
     flex: 1,

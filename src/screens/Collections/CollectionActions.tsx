@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { CollectionSummary } from '../../api';
-import { ConfirmDialog, OptionSheet, Sheet } from '../../components';
+import { CollectionNameForm, ConfirmDialog, OptionSheet, Sheet } from '../../components';
 import { useDeleteCollection, useRenameCollection } from '../../libs/hooks/useCollections';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
-import { CollectionNameForm } from './CollectionNameForm';
 
 export type CollectionActionStep = 'menu' | 'rename' | 'delete' | 'closed';
 

@@ -3,10 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Button, FormTextField } from '../../components';
-import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
-import { useIsOffline } from '../../libs/hooks/useIsOffline';
-import { spacing } from '../../libs/theme';
+import { useErrorMessage } from '../libs/hooks/useErrorMessage';
+import { useIsOffline } from '../libs/hooks/useIsOffline';
+import { spacing } from '../libs/theme';
+import { Button } from './Button';
+import { FormTextField } from './FormTextField';
 
 const MAX_NAME_LENGTH = 60;
 
