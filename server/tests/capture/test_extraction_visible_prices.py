@@ -143,6 +143,8 @@ def test_the_shown_symbol_corrects_a_default_currency_in_markup():
         ("<del>729 zł</del>", 729),
         ('<span class="text-sm line-through">729 zł</span>', 729),
         ("<p>Cena regularna: 729 zł</p>", 729),
+        ("<p><span>729 zł</span><span>-11%</span></p>", 729),
+        ("<p><span>729 zł</span><span>-30%</span></p>", None),
         ("<p>Cena regularna: 649 zł</p>", None),
         ("<p>Cena sugerowana: <s>729 zł</s></p>", None),
     ],

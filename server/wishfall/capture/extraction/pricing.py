@@ -9,7 +9,11 @@ from wishfall.capture.extraction.page import Page
 from wishfall.capture.extraction.variants import OfferSelection
 from wishfall.capture.extraction.visible.lowest_price import find_lowest30
 from wishfall.capture.extraction.visible.models import PriceRole, VisiblePrice
-from wishfall.capture.extraction.visible.prices import are_paired, find_main_price
+from wishfall.capture.extraction.visible.prices import (
+    MIN_REDUCED_SHARE,
+    are_paired,
+    find_main_price,
+)
 
 _CENT = Decimal("0.01")
 _MAX_PRICE = Decimal(10) ** 10
@@ -63,10 +67,9 @@ def _choose_amount(selection: OfferSelection, visible_prices: list[VisiblePrice]
         if entry.role.is_payable and entry.amount in rounded_amounts:
             return entry.amount
     # Server-rendered text often describes the default variant instead of the selected one.
-    is_corrected = not selection.is_variant and _is_corrected_by(
-        amounts[0], main_price, visible_prices
-    )
-    return main_price.amount if is_corrected else amounts[0]
+    if not selection.is_variant and _is_corrected_by(amounts[0], main_price, visible_prices):
+        return main_price.amount
+    return amounts[0]
 
 
 def _is_corrected_by(
@@ -75,13 +78,14 @@ def _is_corrected_by(
     """Tell whether the page shows that a markup `amount` is not what a shopper pays."""
     if any(amount * scale == main_price.amount for scale in _SCALE_ERRORS):
         return True
+    ratio = main_price.amount / amount
     if roles := {entry.role for entry in visible_prices if entry.amount == _round_amount(amount)}:
-        return not roles.isdisjoint(_MISLEADING_ROLES)
+        return not roles.isdisjoint(_MISLEADING_ROLES) and ratio >= MIN_REDUCED_SHARE
     return (
         main_price.role is PriceRole.CURRENT
         and main_price.symbol is not None
         and 0 <= main_price.distance <= _MAX_CORRECTION_DISTANCE
-        and _MIN_CORRECTION_RATIO <= main_price.amount / amount <= _MAX_CORRECTION_RATIO
+        and _MIN_CORRECTION_RATIO <= ratio <= _MAX_CORRECTION_RATIO
     )
 
 
@@ -112,9 +116,8 @@ def _choose_prior_price(
         for entry in visible_prices
         if entry.role is PriceRole.PRIOR and any(are_paired(entry, shown) for shown in shown_prices)
     ]
-    amounts = map(
-        _round_amount, [*(offer.prior_price for offer in matching_offers), *visible_amounts]
-    )
+    markup_amounts = [offer.prior_price for offer in matching_offers]
+    amounts = map(_round_amount, [*markup_amounts, *visible_amounts])
     return next((amount for amount in amounts if amount and amount > price), None)
 
 

@@ -16,6 +16,9 @@ from wishfall.capture.prices import PriceMatch, find_amounts
 _PRICE_NAME = re.compile(r"price|cena|preis|prix|precio|prezzo|money")
 _PRICE_NAME_DEPTH = 3
 _BARE_AMOUNT = re.compile(r"[\d\s.,]+[-–*]?")
+_PERCENTAGE = re.compile(r"(?<!\d)(\d\d?)\s?%")
+# In characters around an amount.
+_BADGE_RADIUS = 40
 _MAX_PRICE_COUNT = 20
 
 # Distances count text nodes.
@@ -24,7 +27,7 @@ _MAX_UNNAMED_PRICE_DISTANCE = 30
 _MAX_UNNAMED_PRECEDING_DISTANCE = 2
 _MAX_PRECEDING_DISTANCE = 8
 # A neighbouring amount below this share of a price is an instalment or a fee, not its reduction.
-_MIN_REDUCED_SHARE = Decimal("0.15")
+MIN_REDUCED_SHARE = Decimal("0.15")
 
 
 def read_visible_prices(region: Region) -> list[VisiblePrice]:
@@ -50,7 +53,12 @@ def read_visible_prices(region: Region) -> list[VisiblePrice]:
         )
         for match, role in zip(matches, classify_prices(matches, flow), strict=True)
     ]
-    return [_resolve_regular_price(price, prices) for price in prices]
+    return [
+        replace(price, role=PriceRole.PRIOR)
+        if _is_prior_price(price, prices, _find_percentages(match, flow.text))
+        else price
+        for match, price in zip(matches, prices, strict=True)
+    ]
 
 
 def find_main_price(prices: list[VisiblePrice]) -> VisiblePrice | None:
@@ -99,12 +107,24 @@ def _is_reduction(price: VisiblePrice, other: VisiblePrice) -> bool:
         other.role.is_payable
         and len({price.symbol, other.symbol} - {None}) <= 1
         and are_paired(price, other)
-        and price.amount * _MIN_REDUCED_SHARE <= other.amount < price.amount
+        and price.amount * MIN_REDUCED_SHARE <= other.amount < price.amount
     )
 
 
-def _resolve_regular_price(price: VisiblePrice, prices: list[VisiblePrice]) -> VisiblePrice:
-    """A regular price is the prior price only when a lower one stands beside it."""
-    if price.role is PriceRole.REGULAR and any(_is_reduction(price, other) for other in prices):
-        return replace(price, role=PriceRole.PRIOR)
-    return price
+def _is_prior_price(
+    price: VisiblePrice, prices: list[VisiblePrice], percentages: list[int]
+) -> bool:
+    """A lower amount must stand beside it, explained by a "regular" label or a discount badge."""
+    reduced_amounts = [other.amount for other in prices if _is_reduction(price, other)]
+    if price.role is PriceRole.REGULAR:
+        return bool(reduced_amounts)
+    return price.role is PriceRole.CURRENT and any(
+        abs(100 * (1 - amount / price.amount) - percentage) < 1
+        for amount in reduced_amounts
+        for percentage in percentages
+    )
+
+
+def _find_percentages(match: PriceMatch, text: str) -> list[int]:
+    start, end = match.start - _BADGE_RADIUS, match.end + _BADGE_RADIUS
+    return [int(digits) for digits in _PERCENTAGE.findall(text, start, end)]

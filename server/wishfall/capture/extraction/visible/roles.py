@@ -39,6 +39,7 @@ _ROLES_BY_NAME = (
 )
 _LOWEST_PRICE_NAME = re.compile(r"omnibus|lowest|price-history")
 _LETTER = re.compile(r"[^\W\d]")
+# A saving or a surcharge, but not the dash of a range.
 _SIGN = re.compile(r"(?:^|[^\d\s]\s)\(?[-−]$|\+ ?$")
 _SUFFIX = re.compile(r"\.?(?P<gap>\n{0,2})(?P<text>[^\n]+)(?P<next_gap>\n*)")
 _BLOCK_TAGS = frozenset({"p", "div", "li", "h1", "h2", "h3", "button", "a"})
@@ -56,14 +57,14 @@ def classify_prices(matches: list[PriceMatch], flow: TextFlow) -> list[PriceRole
     label_start = 0
     for index, match in enumerate(matches):
         suffix_role, suffix_end = _classify_suffix(matches, index, flow)
-        roles.append(
+        role = (
             lowest_price_roles.get(match)
             or suffix_role
             or _classify_label(_read_label(match, label_start, flow))
             or _classify_elements(matches, index, flow)
         )
-        if roles[-1].is_payable and is_struck_through(flow.find_segment(match.start).element):
-            roles[-1] = PriceRole.PRIOR
+        is_prior = role.is_payable and is_struck_through(flow.find_segment(match.start).element)
+        roles.append(PriceRole.PRIOR if is_prior else role)
         label_start = suffix_end if suffix_role else match.end
     return roles
 
@@ -109,7 +110,8 @@ def _classify_label(label: str) -> PriceRole | None:
 
 
 def _classify_elements(matches: list[PriceMatch], index: int, flow: TextFlow) -> PriceRole:
-    if len(flow.find_segment(matches[index].start).text) > _MAX_PRICE_SEGMENT_LENGTH:
+    is_in_prose = len(flow.find_segment(matches[index].start).text) > _MAX_PRICE_SEGMENT_LENGTH
+    if is_in_prose:
         return PriceRole.OTHER
     names = " ".join(map(get_names, _get_own_elements(matches, index, flow)))
     if index > 0 and _LOWEST_PRICE_NAME.search(names):
@@ -129,14 +131,12 @@ def _get_own_elements(matches: list[PriceMatch], index: int, flow: TextFlow) -> 
         )
     }
     element, *ancestors = get_lineage(flow.find_segment(match.start).element, _OWN_ELEMENT_DEPTH)
-    return [
-        element,
-        *(
-            ancestor
-            for ancestor in ancestors
-            if ancestor not in shared_elements and ancestor.find(".//h1") is None
-        ),
+    own_ancestors = [
+        ancestor
+        for ancestor in ancestors
+        if ancestor not in shared_elements and ancestor.find(".//h1") is None
     ]
+    return [element, *own_ancestors]
 
 
 def _find_role(rules: Iterable[tuple[re.Pattern[str], PriceRole]], text: str) -> PriceRole | None:
