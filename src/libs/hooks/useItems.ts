@@ -28,6 +28,7 @@ import {
   type PageItemSummary,
 } from '../../api';
 import type { PickedPhoto } from '../../services/platform';
+import { createPriceHistoryQuery } from './usePrices';
 
 const LIST_KEY = ['items', 'list'];
 const HTTP_CREATED = 201;
@@ -160,6 +161,8 @@ function useStatusChange(changeStatus: typeof markItemBought | typeof restoreIte
     onSuccess(item) {
       removeFromCachedLists(queryClient, item.id);
       cacheItem(queryClient, item);
+      // The history includes the tracking status, and a bought item is not checked.
+      queryClient.invalidateQueries({ queryKey: createPriceHistoryQuery(item.id).queryKey });
     },
   });
 }

@@ -1,5 +1,140 @@
-import { Header, Screen } from '../../components';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
 
-export function AddItemScreen() {
-  return <Screen header={<Header />}>{null}</Screen>;
+import { Button, FieldMessage, Header, QueryView, Screen } from '../../components';
+import { DiscardDialog, useDiscardGuard } from '../../components/DiscardDialog';
+import { ItemFormSkeleton, useItemForm } from '../../components/ItemForm';
+import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
+import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { usePreview } from '../../libs/hooks/usePreview';
+import { spacing } from '../../libs/theme';
+import type { ScreenProps } from '../../navigation/routes';
+import { hasErrorStatus } from '../../services/apiError';
+import { LinkField } from './LinkField';
+import { PastePrompt } from './PastePrompt';
+import { PreviewFields } from './PreviewFields';
+import { useAddItemExits } from './useAddItemExits';
+import { useSavePreview } from './useSavePreview';
+
+const HTTP_UNPROCESSABLE = 422;
+
+export function AddItemScreen({ navigation, route }: ScreenProps<'AddItem'>) {
+  const text = route.params?.text ?? '';
+  // Each link, whether typed, pasted or shared, starts a new form.
+  return (
+    <AddItemForm
+      key={text}
+      text={text}
+      onTextChange={link => navigation.setParams({ text: link })}
+    />
+  );
 }
+
+function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: string): void }) {
+  const { t } = useTranslation('addItem');
+  const getErrorMessage = useErrorMessage('addItem');
+  const isOffline = useIsOffline();
+  const [editedLink, setEditedLink] = useState<string | null>(null);
+  const previewQuery = usePreview(text);
+  const { preview, existingItemId } = previewQuery.data ?? {};
+
+  const submittedLink = preview?.url.replace(/^https:\/\//, '') ?? text;
+  const link = editedLink ?? submittedLink;
+  const isLinkEdited = link !== submittedLink;
+  const isLinkInvalid = hasErrorStatus(previewQuery.error, HTTP_UNPROCESSABLE);
+  const isLinkRead = !!preview && !preview.failure && !isLinkEdited;
+  const needsLink = text === '' || isLinkInvalid;
+
+  const { control, handleSubmit, hasChanges } = useItemForm(preview ?? {});
+  const discardGuard = useDiscardGuard(hasChanges || isLinkEdited);
+  const exits = useAddItemExits(discardGuard.allowLeaving);
+  const savePreview = useSavePreview();
+
+  const openExistingItem = useEffectEvent(exits.openExistingItem);
+  useEffect(() => {
+    if (existingItemId) {
+      openExistingItem(existingItemId);
+    }
+  }, [existingItemId]);
+
+  function readLink(newText: string) {
+    Keyboard.dismiss();
+    setEditedLink(null);
+    if (newText.trim() !== submittedLink) {
+      onTextChange(newText.trim());
+    }
+  }
+
+  function saveItem(url: string) {
+    return handleSubmit(values =>
+      savePreview.mutate(
+        { url, values },
+        {
+          onSuccess: ({ item, isCreated }) =>
+            isCreated ? exits.leaveAfterSave() : exits.openExistingItem(item.id),
+        },
+      ),
+    )();
+  }
+
+  const footer = (
+    <>
+      {savePreview.isError && (
+        <FieldMessage tone="danger" message={getErrorMessage(savePreview.error)} />
+      )}
+      {needsLink || isLinkEdited ? (
+        <Button
+          label={t('link.submit')}
+          disabled={isOffline || !isLinkEdited || link.trim() === ''}
+          onPress={() => readLink(link)}
+        />
+      ) : (
+        <Button
+          label={t('save')}
+          disabled={isOffline || !preview || previewQuery.isFetching}
+          pending={savePreview.isPending}
+          onPress={() => preview && saveItem(preview.url)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('title')} leading="close" />}
+      footer={footer}
+      scrollable
+      contentStyle={styles.content}
+    >
+      <LinkField
+        value={link}
+        isReading={previewQuery.isFetching}
+        isRead={isLinkRead}
+        error={isLinkInvalid && !isLinkEdited ? t('errors.invalid_url') : undefined}
+        onChangeText={setEditedLink}
+        onSubmit={readLink}
+      />
+      {needsLink ? (
+        <PastePrompt onPaste={readLink} />
+      ) : (
+        <QueryView query={previewQuery} skeleton={<ItemFormSkeleton />}>
+          {() =>
+            preview && (
+              <PreviewFields
+                control={control}
+                preview={preview}
+                onRetry={() => previewQuery.refetch()}
+              />
+            )
+          }
+        </QueryView>
+      )}
+      <DiscardDialog guard={discardGuard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});
