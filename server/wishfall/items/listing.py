@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints, TypeAdapter
+from pydantic import Field, StringConstraints, TypeAdapter
 from sqlalchemy import ColumnElement, SQLColumnExpression, literal
 from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,11 +15,9 @@ from wishfall.collections.models import CollectionItem
 from wishfall.items.models import Item, ItemStatus
 from wishfall.items.responses import build_item_summary
 from wishfall.items.schemas import ItemCounts, ItemSort, ItemSummary
-from wishfall.pagination import Page, decode_cursor, split_page
+from wishfall.items.search import build_search_conditions
+from wishfall.pagination import TIMESTAMP_SORT_KEY, CursorTimestamp, Page, decode_cursor, split_page
 from wishfall.stores.models import Store
-
-_ACCENTED_LETTERS = "ąćęłńóśźżäöüéèàçґї’"
-_PLAIN_LETTERS = "acelnoszzaoueeacгі'"
 
 _CursorNumber = Annotated[Decimal, Field(max_digits=30)]
 _CursorCurrency = Annotated[str, StringConstraints(pattern=r"^[A-Z]{0,3}$")]
@@ -50,12 +48,12 @@ _drop_ratio = func.round(
 _ORDERINGS = {
     ItemSort.NEWEST: _Ordering(
         (col(Item.created_at), col(Item.id)),
-        TypeAdapter(tuple[AwareDatetime, UUID]),
+        TIMESTAMP_SORT_KEY,
         is_descending=True,
     ),
     ItemSort.BIGGEST_DROP: _Ordering(
         (_drop_ratio, col(Item.created_at), col(Item.id)),
-        TypeAdapter(tuple[_CursorNumber, AwareDatetime, UUID]),
+        TypeAdapter(tuple[_CursorNumber, CursorTimestamp, UUID]),
         is_descending=True,
     ),
     # Cheapest first within each currency; items without a price come last.
@@ -72,7 +70,7 @@ _ORDERINGS = {
 }
 _RECENTLY_BOUGHT_ORDERING = _Ordering(
     (func.coalesce(Item.bought_at, Item.created_at), col(Item.id)),
-    TypeAdapter(tuple[AwareDatetime, UUID]),
+    TIMESTAMP_SORT_KEY,
     is_descending=True,
 )
 
@@ -135,14 +133,4 @@ def _build_filter_conditions(item_filter: ItemFilter) -> list[ColumnElement[bool
             CollectionItem.collection_id == item_filter.collection_id
         )
         conditions.append(col(Item.id).in_(member_ids))
-    searched_text = _fold_text(func.concat_ws(" ", Item.title, Store.name))
-    conditions += [
-        func.strpos(searched_text, _fold_text(literal(word))) > 0
-        for word in item_filter.search.split()
-    ]
-    return conditions
-
-
-def _fold_text(text: ColumnElement[str]) -> ColumnElement[str]:
-    """Ignore case and diacritics, which people omit when they search."""
-    return func.translate(func.lower(text), _ACCENTED_LETTERS, _PLAIN_LETTERS)
+    return conditions + build_search_conditions(item_filter.search)

@@ -29,6 +29,7 @@ import {
 } from '../../api';
 import type { PickedPhoto } from '../../services/platform';
 import { createPriceHistoryQuery } from './usePrices';
+import { useCountUsage } from './useUsageStatistics';
 
 const LIST_KEY = ['items', 'list'];
 const HTTP_CREATED = 201;
@@ -115,12 +116,18 @@ function removeFromCachedLists(queryClient: QueryClient, itemId: string): void {
 /** `isCreated` is false when the link was already saved; `item` is then the existing one. */
 export function useSaveItem() {
   const queryClient = useQueryClient();
+  const countUsage = useCountUsage();
   return useMutation({
     async mutationFn(body: ItemCreate) {
       const { data, status } = await createItem({ body });
       return { item: data, isCreated: status === HTTP_CREATED };
     },
-    onSuccess: ({ item }) => cacheItem(queryClient, item),
+    onSuccess({ item, isCreated }) {
+      cacheItem(queryClient, item);
+      if (isCreated) {
+        countUsage('item_saved');
+      }
+    },
   });
 }
 
@@ -156,6 +163,7 @@ export function useUploadItemPhoto() {
 
 function useStatusChange(changeStatus: typeof markItemBought | typeof restoreItem) {
   const queryClient = useQueryClient();
+  const countUsage = useCountUsage();
   return useMutation({
     mutationFn: async (itemId: string) => (await changeStatus({ path: { item_id: itemId } })).data,
     onSuccess(item) {
@@ -163,6 +171,9 @@ function useStatusChange(changeStatus: typeof markItemBought | typeof restoreIte
       cacheItem(queryClient, item);
       // The history includes the tracking status, and a bought item is not checked.
       queryClient.invalidateQueries({ queryKey: createPriceHistoryQuery(item.id).queryKey });
+      if (item.status === 'bought') {
+        countUsage('item_bought');
+      }
     },
   });
 }
