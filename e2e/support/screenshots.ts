@@ -27,11 +27,14 @@ interface ScreenshotFixtures {
   capture(name: string): Promise<void>;
 }
 
+/** Images load lazily, so those off screen or on a covered screen never complete. */
 async function waitForImages(page: Page): Promise<void> {
   await page.waitForFunction(() =>
-    Array.from(document.images).every(
-      image => image.complete || image.getBoundingClientRect().top > window.innerHeight,
-    ),
+    Array.from(document.images).every(image => {
+      const { top, left } = image.getBoundingClientRect();
+      const isOnScreen = image.checkVisibility() && top < innerHeight && left < innerWidth;
+      return image.complete || !isOnScreen;
+    }),
   );
 }
 
