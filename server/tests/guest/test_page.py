@@ -1,13 +1,16 @@
 import gzip
+from contextlib import aclosing
 from decimal import Decimal
 from uuid import uuid4
 
+import httpx
 import pytest
 
 from tests.support.events import create_event, create_published_event, insert_items, reserve_gift
 from tests.support.factories import insert_item
 from tests.support.html import MARKUP, list_texts, parse_html
 from tests.support.servers import record_statements
+from wishfall.application import create_app
 from wishfall.web.assets import ASSETS
 
 SIZE_BUDGET_BYTES = 30_000
@@ -120,6 +123,18 @@ async def test_draft_is_indistinguishable_from_an_unknown_link(client, owner):
 
     assert (draft_response.status_code, unknown_response.status_code) == (404, 404)
     assert draft_response.text == unknown_response.text
+
+
+async def test_database_outage_shows_a_page_with_a_retry_link(settings, dependencies):
+    settings.database_url += "_missing"
+    app = create_app(settings, dependencies)
+
+    async with aclosing(app.state.context):
+        client = httpx.AsyncClient(transport=httpx.ASGITransport(app))
+        response = await client.get(f"{settings.public_url}/e/any")
+
+    assert response.status_code == 503
+    assert list_texts(parse_html(response), "main a") == ["Try again"]
 
 
 async def test_preview_shows_a_draft_with_reserving_disabled(client, owner, session):

@@ -144,6 +144,15 @@ async def test_dismissal_closes_one_report(console, client, event):
     assert list_texts(await load_page(console), ".report .user-text") == ["Second"]
 
 
+async def test_decision_names_its_moderator(console, client, event, moderator):
+    await report_event(client, event)
+
+    await submit_console_form(console, DISMISS_FORM)
+
+    [decision] = list_texts(await load_page(console, "/admin/decisions"), ".decision")
+    assert moderator.email in decision
+
+
 async def test_take_down_removes_the_event_and_closes_its_reports(console, client, owner, event):
     await report_event(client, event)
     await report_event(client, event)

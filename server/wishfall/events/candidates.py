@@ -7,10 +7,10 @@ from sqlmodel import col, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.events.models import Event, EventGift
-from wishfall.events.queries import CREATION_SORT_KEY, build_gift_product
+from wishfall.events.queries import build_gift_product
 from wishfall.events.schemas import GiftCandidate
 from wishfall.items.models import Item, ItemStatus
-from wishfall.pagination import Page, decode_cursor, split_page
+from wishfall.pagination import TIMESTAMP_SORT_KEY, Page, decode_cursor, split_page
 from wishfall.stores.models import Store
 
 
@@ -48,7 +48,7 @@ async def list_gift_candidates(
         .limit(limit + 1)
     )
     if cursor is not None:
-        sort_key = decode_cursor(cursor, CREATION_SORT_KEY)
+        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
         query = query.where(tuple_(Item.created_at, Item.id) < sort_key)
     rows, next_cursor = split_page(
         (await session.exec(query)).all(), limit, lambda row: (row[0].created_at, row[0].id)

@@ -1,10 +1,8 @@
 """Builds the responses that an event's owner reads."""
 
 from collections import defaultdict
-from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy.orm import aliased
 from sqlmodel import col, func, select, true, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -22,11 +20,10 @@ from wishfall.events.transitions import ENDED_STATES, list_owner_transitions
 from wishfall.items.models import Item, ItemStatus
 from wishfall.items.pricing import get_shown_price
 from wishfall.media.schemas import Photo, build_photo
-from wishfall.pagination import Page, decode_cursor, split_page
+from wishfall.pagination import TIMESTAMP_SORT_KEY, Page, decode_cursor, split_page
 from wishfall.stores.models import Store
 
 COVER_PHOTO_COUNT = 3
-CREATION_SORT_KEY = TypeAdapter(tuple[datetime, UUID])
 
 
 def build_gift_product(public_url: str, item: Item, store_name: str) -> GiftProduct:
@@ -75,7 +72,7 @@ async def list_events(
         .limit(limit + 1)
     )
     if cursor is not None:
-        sort_key = decode_cursor(cursor, CREATION_SORT_KEY)
+        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
         query = query.where(tuple_(Event.created_at, Event.id) < sort_key)
     rows, next_cursor = split_page(
         (await session.exec(query)).all(), limit, lambda row: (row[0].created_at, row[0].id)

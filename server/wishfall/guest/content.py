@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import bindparam
+from sqlalchemy.orm import load_only
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -13,7 +14,7 @@ from wishfall.events.transitions import ENDED_STATES
 from wishfall.items.models import Item
 from wishfall.items.pricing import get_shown_price
 from wishfall.localization import Locale, format_price
-from wishfall.media.schemas import Photo, build_photo
+from wishfall.media.storage import StoredPhoto
 from wishfall.stores.models import Store
 
 # The app's rule for a square frame: a photo is cropped up to this ratio of its sides.
@@ -22,12 +23,12 @@ MAX_CROP_RATIO = 1.7
 
 @dataclass(frozen=True)
 class GiftCard:
-    id: str
+    id: UUID
     title: str
     url: str
     store_name: str
     price_text: str
-    photo: Photo | None
+    photo: StoredPhoto | None
     is_out_of_stock: bool
     is_reserved: bool
 
@@ -52,11 +53,15 @@ class PageContent:
         return self.state in ENDED_STATES
 
     @property
+    def accepts_reservations(self) -> bool:
+        return self.state is EventState.PUBLISHED and not self.is_preview
+
+    @property
     def available_count(self) -> int:
         return sum(not gift.is_reserved for gift in self.gifts)
 
     @property
-    def cover_photo(self) -> Photo | None:
+    def cover_photo(self) -> StoredPhoto | None:
         return next((gift.photo for gift in self.gifts if gift.photo), None)
 
 
@@ -65,18 +70,29 @@ def _build_gift_card(
 ) -> GiftCard:
     price = get_shown_price(item)
     return GiftCard(
-        id=str(gift_id),
+        id=gift_id,
         title=item.title,
         url=item.url,
         store_name=store_name,
         price_text="" if price is None else format_price(price, item.currency, locale),
-        # Relative URLs satisfy `img-src 'self'` under every host name that reaches the server.
-        photo=build_photo("", item.get_photo()),
+        photo=item.get_photo(),
         is_out_of_stock=item.in_stock is False,
         is_reserved=is_reserved,
     )
 
 
+_SHOWN_ITEM_COLUMNS = (
+    "title",
+    "url",
+    "currency",
+    "saved_price",
+    "current_price",
+    "in_stock",
+    "photo_name",
+    "photo_width",
+    "photo_height",
+)
+# Built once, so that SQLAlchemy does not compute the statement's cache key on every request.
 _PAGE_QUERY: Select[tuple[Event, UUID | None, Item, str, bool]] = (
     Select(Event, col(EventGift.id), Item, col(Store.name), col(Reservation.id).is_not(None))
     .outerjoin_from(Event, EventGift)
@@ -84,13 +100,18 @@ _PAGE_QUERY: Select[tuple[Event, UUID | None, Item, str, bool]] = (
     .outerjoin_from(Item, Store)
     .outerjoin_from(EventGift, Reservation)
     .order_by(col(EventGift.position))
+    .options(load_only(*(getattr(Item, name) for name in _SHOWN_ITEM_COLUMNS), raiseload=True))
 )
+_GUEST_QUERY = _PAGE_QUERY.where(Event.slug == bindparam("slug"), Event.state != EventState.DRAFT)
+_PREVIEW_QUERY = _PAGE_QUERY.where(Event.preview_slug == bindparam("slug"))
 
 
-async def _load_content(
-    session: AsyncSession, condition: ColumnElement[bool], locale: Locale, *, is_preview: bool
+async def load_page_content(
+    session: AsyncSession, slug: str, locale: Locale, *, is_preview: bool
 ) -> PageContent | None:
-    rows = (await session.exec(_PAGE_QUERY.where(condition))).all()
+    """With `is_preview`, `slug` is the event's `preview_slug` and no gift appears reserved."""
+    query = _PREVIEW_QUERY if is_preview else _GUEST_QUERY
+    rows = (await session.exec(query, params={"slug": slug})).all()
     if not rows:
         return None
     event = rows[0][0]
@@ -108,17 +129,3 @@ async def _load_content(
         gifts=[] if event.state in ENDED_STATES else gifts,
         is_preview=is_preview,
     )
-
-
-async def load_guest_content(
-    session: AsyncSession, slug: str, locale: Locale
-) -> PageContent | None:
-    condition = (col(Event.slug) == slug) & (col(Event.state) != EventState.DRAFT)
-    return await _load_content(session, condition, locale, is_preview=False)
-
-
-async def load_preview_content(
-    session: AsyncSession, preview_slug: str, locale: Locale
-) -> PageContent | None:
-    condition = col(Event.preview_slug) == preview_slug
-    return await _load_content(session, condition, locale, is_preview=True)

@@ -1,17 +1,18 @@
 """Renders the guest page in the guest's language."""
 
-from functools import cache, partial
+from functools import cache, lru_cache, partial
 from pathlib import Path
 
 from babel.dates import format_date
-from fastapi import status
 from fastapi.responses import HTMLResponse
+from markupsafe import Markup
 
 from wishfall.events.models import MAX_GUEST_NAME_LENGTH, Event
-from wishfall.guest.content import PageContent
+from wishfall.guest.content import GiftCard, PageContent
 from wishfall.localization import BABEL_LOCALES, Locale, MessageCatalog
+from wishfall.media.schemas import build_photo
 from wishfall.moderation.models import MAX_REPORT_TEXT_LENGTH, ReportReason
-from wishfall.web.rendering import render_page
+from wishfall.web.rendering import render_fragment, render_page
 
 MESSAGES = MessageCatalog(Path(__file__).parent / "messages")
 LANGUAGE_NAMES = {
@@ -42,15 +43,32 @@ SCRIPT_MESSAGE_KEYS = [
 
 
 @cache
-def _get_locale_values(locale: Locale) -> dict[str, object]:
-    return {
+def _render_dialogs(locale: Locale) -> Markup:
+    values = {
         "translate": partial(MESSAGES.translate, locale),
         "script_messages": {key: MESSAGES.translate(locale, key) for key in SCRIPT_MESSAGE_KEYS},
-        "language_names": LANGUAGE_NAMES,
         "max_guest_name_length": MAX_GUEST_NAME_LENGTH,
         "max_report_text_length": MAX_REPORT_TEXT_LENGTH,
         "report_reasons": list(ReportReason),
     }
+    return render_fragment("guest/dialogs.html", values)
+
+
+# The guests of an event request the same cards. The key holds every value that a card shows, so
+# an entry is never stale.
+@lru_cache(maxsize=2048)
+def _render_gift_card(
+    locale: Locale, gift: GiftCard, *, accepts_reservations: bool, is_lazy: bool
+) -> Markup:
+    values = {
+        "translate": partial(MESSAGES.translate, locale),
+        "gift": gift,
+        # A relative URL satisfies `img-src 'self'` under every host name that reaches the server.
+        "photo": build_photo("", gift.photo),
+        "accepts_reservations": accepts_reservations,
+        "is_lazy": is_lazy,
+    }
+    return render_fragment("guest/gift_card.html", values)
 
 
 def _format_subtitle(event: Event, locale: Locale) -> str:
@@ -61,19 +79,23 @@ def _format_subtitle(event: Event, locale: Locale) -> str:
     return f"{occasion} · {format_date(event.date, date_pattern, BABEL_LOCALES[locale])}"
 
 
-def render_event_page(content: PageContent | None, locale: Locale, public_url: str) -> HTMLResponse:
-    locale_values = _get_locale_values(locale)
-    if content is None:
-        return render_page(
-            "guest/not_found.html",
-            locale_values,
-            locale=locale,
-            status_code=status.HTTP_404_NOT_FOUND,
-        )
+def _build_layout_values(locale: Locale) -> dict[str, object]:
+    return {"translate": partial(MESSAGES.translate, locale), "language_names": LANGUAGE_NAMES}
+
+
+def render_error_page(locale: Locale, status_code: int) -> HTMLResponse:
+    values = {**_build_layout_values(locale), "status_code": status_code}
+    return render_page("guest/error.html", values, locale=locale, status_code=status_code)
+
+
+def render_event_page(content: PageContent, locale: Locale, public_url: str) -> HTMLResponse:
     values = {
-        **locale_values,
+        **_build_layout_values(locale),
         "page": content,
         "subtitle": _format_subtitle(content.event, locale) if content.event else "",
         "public_url": public_url,
+        "cover_photo": build_photo(public_url, content.cover_photo),
+        "render_gift_card": partial(_render_gift_card, locale),
+        "render_dialogs": partial(_render_dialogs, locale),
     }
     return render_page("guest/event.html", values, locale=locale)

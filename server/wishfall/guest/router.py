@@ -1,3 +1,4 @@
+import logging
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
@@ -14,12 +15,13 @@ from fastapi import (
     status,
 )
 from fastapi.responses import HTMLResponse
+from sqlalchemy import exc
 
-from wishfall.context import ContextDep, SessionDep
+from wishfall.context import AppContext, ContextDep, SessionDep
 from wishfall.errors import NotFoundError
 from wishfall.guest import service
-from wishfall.guest.content import load_guest_content, load_preview_content
-from wishfall.guest.rendering import render_event_page
+from wishfall.guest.content import load_page_content
+from wishfall.guest.rendering import render_error_page, render_event_page
 from wishfall.guest.schemas import GuestState, OwnReservation, ReservationCreation
 from wishfall.live.forwarding import forward_messages
 from wishfall.live.messages import build_event_topic
@@ -30,13 +32,15 @@ from wishfall.moderation.schemas import ReportCreation
 from wishfall.rate_limits.service import ClientAddress, RateLimit, enforce_rate_limit
 from wishfall.schemas import TextParameter
 
+logger = logging.getLogger(__name__)
+
 REPORTS_PER_BROWSER = RateLimit("reports_per_browser", 5, timedelta(hours=1))
 # A guest can mint tokens at will, so each address has a limit too. It is looser because the
 # guests of one party often share a network.
 REPORTS_PER_ADDRESS = RateLimit("reports_per_address", 30, timedelta(hours=1))
 RESERVATIONS_PER_ADDRESS = RateLimit("reservations_per_address", 200, timedelta(hours=1))
 
-TOKEN_HEADER = Header(alias="X-Guest-Token", min_length=1, max_length=200)
+TOKEN_HEADER = Header(alias="X-Guest-Token", pattern=r"^[ -~]+$", max_length=200)
 GuestToken = Annotated[str, TOKEN_HEADER]
 OptionalGuestToken = Annotated[str | None, TOKEN_HEADER]
 
@@ -52,20 +56,32 @@ async def get_page_locale(request: Request) -> Locale:
 PageLocale = Annotated[Locale, Depends(get_page_locale)]
 
 
+async def build_page_response(
+    context: AppContext, slug: str, locale: Locale, *, is_preview: bool
+) -> HTMLResponse:
+    try:
+        async with context.create_session() as session:
+            content = await load_page_content(session, slug, locale, is_preview=is_preview)
+    except (exc.OperationalError, exc.TimeoutError) as error:
+        logger.error("Loading a guest page failed: %s", error)
+        return render_error_page(locale, status.HTTP_503_SERVICE_UNAVAILABLE)
+    if content is None:
+        return render_error_page(locale, status.HTTP_404_NOT_FOUND)
+    return render_event_page(content, locale, context.settings.public_url)
+
+
 @router.get("/e/{slug}", include_in_schema=False)
 async def show_guest_page(
-    slug: TextParameter, locale: PageLocale, session: SessionDep, context: ContextDep
+    slug: TextParameter, locale: PageLocale, context: ContextDep
 ) -> HTMLResponse:
-    content = await load_guest_content(session, slug, locale)
-    return render_event_page(content, locale, context.settings.public_url)
+    return await build_page_response(context, slug, locale, is_preview=False)
 
 
 @router.get("/preview/{preview_slug}", include_in_schema=False)
 async def show_preview_page(
-    preview_slug: TextParameter, locale: PageLocale, session: SessionDep, context: ContextDep
+    preview_slug: TextParameter, locale: PageLocale, context: ContextDep
 ) -> HTMLResponse:
-    content = await load_preview_content(session, preview_slug, locale)
-    return render_event_page(content, locale, context.settings.public_url)
+    return await build_page_response(context, preview_slug, locale, is_preview=True)
 
 
 @router.get("/e/{slug}/state")

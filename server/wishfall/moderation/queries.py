@@ -2,10 +2,8 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,9 +12,7 @@ from wishfall.events.models import Event, EventGift
 from wishfall.items.models import Item
 from wishfall.media.schemas import Photo, build_photo
 from wishfall.moderation.models import Report, ReportStatus
-from wishfall.pagination import DEFAULT_PAGE_SIZE, decode_cursor, split_page
-
-SORT_KEY = TypeAdapter(tuple[datetime, UUID])
+from wishfall.pagination import DEFAULT_PAGE_SIZE, TIMESTAMP_SORT_KEY, decode_cursor, split_page
 
 
 @dataclass(frozen=True)
@@ -64,7 +60,8 @@ async def list_reported_events(
         .limit(DEFAULT_PAGE_SIZE + 1)
     )
     if cursor is not None:
-        query = query.where(tuple_(Report.created_at, Report.id) > decode_cursor(cursor, SORT_KEY))
+        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
+        query = query.where(tuple_(Report.created_at, Report.id) > sort_key)
     rows, next_cursor = split_page(
         (await session.exec(query)).all(),
         DEFAULT_PAGE_SIZE,
@@ -84,13 +81,14 @@ async def list_decisions(
     query = (
         select(Report, Event.title, User.email)
         .join_from(Report, Event)
-        .outerjoin_from(Report, User)
+        .outerjoin(User, col(User.id) == Report.moderator_id)
         .where(col(Report.decided_at).is_not(None))
         .order_by(col(Report.decided_at).desc(), col(Report.id).desc())
         .limit(DEFAULT_PAGE_SIZE + 1)
     )
     if cursor is not None:
-        query = query.where(tuple_(Report.decided_at, Report.id) < decode_cursor(cursor, SORT_KEY))
+        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
+        query = query.where(tuple_(Report.decided_at, Report.id) < sort_key)
     return split_page(
         (await session.exec(query)).all(),
         DEFAULT_PAGE_SIZE,

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, FileSystemLoader, PrefixLoader, StrictUndefined
+from markupsafe import Markup
 
 from wishfall.web.assets import PACKAGE_DIRECTORY, get_asset_url
 
@@ -34,9 +35,13 @@ _environment = Environment(
 _environment.globals["get_asset_url"] = get_asset_url
 
 
+def render_fragment(template_name: str, values: Mapping[str, object]) -> Markup:
+    """Render `template_name`, which is `<feature>/<path inside templates/>`."""
+    return Markup(_environment.get_template(template_name).render(values))
+
+
 def render_page(
     template_name: str, values: Mapping[str, object], *, locale: str = "en", status_code: int = 200
 ) -> HTMLResponse:
-    """Render `template_name`, which is `<feature>/<path inside templates/>`."""
-    html = _environment.get_template(template_name).render(values, locale=locale)
+    html = render_fragment(template_name, {**values, "locale": locale})
     return HTMLResponse(html, status_code, headers={**PAGE_HEADERS, "Content-Language": locale})

@@ -123,7 +123,7 @@ main {
   display: flex;
   align-items: center;
   gap: 10px;
-  margin-block: -8px;
+  margin-block: -8px -4px;
 }
 
 .success-mark {

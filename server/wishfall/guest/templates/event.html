@@ -41,5 +41,5 @@
     <span>{{ translate("footer") }}</span>
   </footer>
 </div>
-{% if not page.is_preview %}{% include "guest/dialogs.html" %}{% endif %}
+{% if not page.is_preview %}{{ render_dialogs() }}{% endif %}
 {% endblock %}

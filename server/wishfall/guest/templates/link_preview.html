@@ -6,5 +6,5 @@
 {% endif %}
 <meta property="og:title" content="{{ page.event.title if page.event else translate('ended.title') }}">
 <meta property="og:description" content="{{ translate('ended.text') if page.has_ended else subtitle ~ ' · ' ~ translate('invitation') }}">
-<meta property="og:image" content="{{ public_url ~ (page.cover_photo.detail_url if page.cover_photo else get_asset_url('web/logo.png')) }}">
-<meta name="twitter:card" content="{{ 'summary_large_image' if page.cover_photo else 'summary' }}">
+<meta property="og:image" content="{{ cover_photo.detail_url if cover_photo else public_url ~ get_asset_url('web/logo.png') }}">
+<meta name="twitter:card" content="{{ 'summary_large_image' if cover_photo else 'summary' }}">

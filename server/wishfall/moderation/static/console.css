@@ -123,6 +123,21 @@
   justify-self: center;
 }
 
+/* A popover is not modal: a click on its backdrop would press the button behind it. */
+body:has(:popover-open) {
+  pointer-events: none;
+}
+
+:popover-open {
+  pointer-events: auto;
+}
+
+@media (max-width: 479px) {
+  .account .metadata {
+    display: none;
+  }
+}
+
 @media (min-width: 860px) {
   .case {
     grid-template-columns: minmax(0, 1fr) 420px;

@@ -95,6 +95,10 @@
   text-wrap: balance;
 }
 
+.empty-state .button {
+  margin-top: 16px;
+}
+
 .emblem {
   display: grid;
   place-items: center;

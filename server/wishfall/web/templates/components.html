@@ -9,6 +9,7 @@
   <span class="emblem">{{ icon(icon_name) }}</span>
   <{{ heading }}>{{ title }}</{{ heading }}>
   <p class="secondary">{{ text }}</p>
+  {% if caller is defined %}{{ caller() }}{% endif %}
 </div>
 {%- endmacro %}
 
