@@ -11,6 +11,10 @@ describeVariants(() => {
   test('Deals', async ({ page, openApp, t, capture }) => {
     await openApp('/deals', await signInToSeededAccount(DEMO_EMAILS.demo));
     await expect(page.getByTestId('pick-card').first()).toBeVisible();
+    // A photo beside the viewport loads only once it has been scrolled into view.
+    for (const card of (await page.getByTestId('pick-card').all()).reverse()) {
+      await card.scrollIntoViewIfNeeded();
+    }
     await capture('deals');
 
     await page.getByTestId('pick-card').first().getByRole('button', { name: '%' }).click();

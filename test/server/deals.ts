@@ -54,6 +54,6 @@ export const dealRoutes: Route[] = [
     }
     const savedItemId = findSavedItemId(state, deal);
     const itemId = savedItemId ?? addItem(state, { url: deal.url, title: deal.title }).id;
-    return { itemId, isCreated: savedItemId === null };
+    return { itemId, isCreated: savedItemId === null, priceTracked: true };
   }),
 ];

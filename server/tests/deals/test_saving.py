@@ -60,7 +60,7 @@ async def test_duplicate_returns_the_existing_item(owner, deal, session):
 
     response = await owner.post(f"/deals/{deal.id}/save")
 
-    assert response.json() == {"itemId": str(item.id), "isCreated": False}
+    assert response.json() == {"itemId": str(item.id), "isCreated": False, "priceTracked": False}
 
 
 async def test_21st_item_is_refused_on_the_free_plan(owner, deal, session):

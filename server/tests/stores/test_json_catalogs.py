@@ -1,3 +1,4 @@
+import json
 from decimal import Decimal
 
 import httpx
@@ -165,6 +166,15 @@ async def test_woocommerce_title_entities_are_decoded():
     result = await read_woocommerce([build_woocommerce_product()])
 
     assert result.products[0].title == "Käse & Öl"
+
+
+async def test_page_with_a_bom_is_read():
+    content = json.dumps([build_woocommerce_product()]).encode("utf-8-sig")
+    response = httpx.Response(200, content=content, headers={"X-WP-TotalPages": "1"})
+
+    assert list_slugs(await read_catalog(CatalogFormat.WOOCOMMERCE, lambda _: response)) == [
+        "stool"
+    ]
 
 
 async def test_woocommerce_price_range_is_marked():

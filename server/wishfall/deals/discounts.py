@@ -97,11 +97,12 @@ def prune_daily_prices(
     These are the window of a reduction that starts today or later, and the window and first day
     of the running one, which therefore stays anchored however long the sale lasts.
     """
-    last_days = [today] if reduction is None else [today, reduction.started_on]
+    window_length = timedelta(days=WINDOW_DAY_COUNT)
+    started_on = reduction.started_on if reduction else today
     return {
         day: price
         for day, price in daily_prices.items()
-        if any(0 <= (last_day - day).days <= WINDOW_DAY_COUNT for last_day in last_days)
+        if day >= today - window_length or started_on - window_length <= day <= started_on
     }
 
 

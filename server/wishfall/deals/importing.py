@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
+from uuid import uuid4
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -82,6 +83,7 @@ def _build_deal_row(
     )
     needs_photo = running_deal is None or running_deal.photo_name is None
     return {
+        "id": uuid4(),
         "store_id": store.id,
         "url": product.url,
         "title": product.title,

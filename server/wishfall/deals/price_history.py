@@ -27,7 +27,7 @@ from wishfall.tracking.models import PricePoint
 # Covers the window of a reduction that began up to 30 days before the catalog's first read.
 PRICE_POINT_LOOKBACK = timedelta(days=2 * WINDOW_DAY_COUNT + 1)
 
-_DAILY_PRICES_ADAPTER: TypeAdapter[DailyPrices] = TypeAdapter(dict[date, Decimal])
+_DAILY_PRICES_ADAPTER = TypeAdapter(dict[date, Decimal])
 
 # Keyed by URL and currency, so that prices in different currencies never meet.
 PricesByProduct = dict[tuple[str, str], DailyPrices]
@@ -52,13 +52,12 @@ async def record_prices(
         prices = merge_daily_prices(prices, {today: product.price})
         if reduction := find_reduction(prices, product.price, today):
             reductions[product.url] = reduction
-        retained_prices = prune_daily_prices(prices, reduction, today)
         rows.append(
             {
                 "store_id": store_id,
                 "url": product.url,
                 "currency": product.currency,
-                "daily_prices": _DAILY_PRICES_ADAPTER.dump_python(retained_prices, mode="json"),
+                "daily_prices": prune_daily_prices(prices, reduction, today),
                 "last_seen_on": today,
             }
         )
@@ -93,6 +92,6 @@ async def _load_item_prices(
     )
     prices: defaultdict[tuple[str, str], dict[date, Decimal]] = defaultdict(dict)
     for url, currency, checked_on, price in rows:
-        if price is not None:
+        if price is not None and currency is not None:
             prices[url, currency][checked_on] = price
     return dict(prices)

@@ -40,4 +40,8 @@ async def save_deal(
     """Save the deal's product as an item. Answers 402 `item_limit_reached` at the plan's limit."""
     result = await saving.save_deal(session, context, user.id, deal_id)
     await session.commit()
-    return SavedDeal(item_id=result.item.id, is_created=result.is_created)
+    return SavedDeal(
+        item_id=result.item.id,
+        is_created=result.is_created,
+        price_tracked=result.item.price_tracked,
+    )

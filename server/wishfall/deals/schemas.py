@@ -32,3 +32,4 @@ class SavedDeal(ApiModel):
     item_id: UUID
     # False when the user had already saved the product.
     is_created: bool
+    price_tracked: bool

@@ -13,6 +13,7 @@ import {
 import { listDeals, listPicks, saveDeal, type DealCard } from '../../api';
 import { hasErrorCode } from '../../services/apiError';
 import { invalidateItemLists } from './useItems';
+import { useCountUsage } from './useUsageStatistics';
 
 export const dealFeedQuery = infiniteQueryOptions({
   queryKey: ['deals', 'feed'],
@@ -53,12 +54,16 @@ export function updateCachedDeals(
 
 export function useSaveDeal(dealId: string) {
   const queryClient = useQueryClient();
+  const countUsage = useCountUsage();
   const mutationKey = ['deals', 'save', dealId];
 
   const { mutateAsync } = useMutation({
     mutationKey,
     mutationFn: async (id: string) => (await saveDeal({ path: { deal_id: id } })).data,
-    onSuccess({ itemId }, id) {
+    onSuccess({ itemId, isCreated }, id) {
+      if (isCreated) {
+        countUsage('item_saved');
+      }
       updateCachedDeals(queryClient, deals =>
         deals.map(deal => (deal.id === id ? { ...deal, savedItemId: itemId } : deal)),
       );

@@ -7,6 +7,8 @@ import { sizes, spacing } from '../../libs/theme';
 import type { Size } from '../../libs/utils/photoFit';
 import { getBadgeKind } from './badgeKind';
 
+const MIN_SINGLE_LINE_PHOTO_WIDTH = 150;
+
 export type DealBadgeProps = {
   deal: DealCard;
   onExplain: (deal: DealCard) => void;
@@ -17,7 +19,10 @@ export type DealBadgeProps = {
 /** Lies over the photo instead of inside it, since a screen reader cannot reach a nested button. */
 export function DealBadge({ deal, onExplain, photoSize }: DealBadgeProps) {
   const { t } = useTranslation('deals');
-  const label = t(`badge.${getBadgeKind(deal)}`, { percent: deal.discount?.percent });
+  const kind = getBadgeKind(deal);
+  const values = { percent: deal.discount?.percent };
+  const label = t(`badge.${kind}`, values);
+  const isStacked = kind === 'ourData' && photoSize.width < MIN_SINGLE_LINE_PHOTO_WIDTH;
 
   return (
     <View style={[styles.frame, photoSize]}>
@@ -27,7 +32,10 @@ export function DealBadge({ deal, onExplain, photoSize }: DealBadgeProps) {
         onPress={() => onExplain(deal)}
         style={styles.target}
       >
-        <Badge label={label} tone={deal.discount ? 'photoDiscount' : 'photoNeutral'} />
+        <Badge
+          label={isStacked ? t('badge.ourDataStacked', values) : label}
+          tone={deal.discount ? 'photoDiscount' : 'photoNeutral'}
+        />
       </Touchable>
     </View>
   );

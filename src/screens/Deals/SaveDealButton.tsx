@@ -8,6 +8,7 @@ import { useSaveDeal } from '../../libs/hooks/useDeals';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { usePaywall } from '../../libs/hooks/usePaywall';
+import { useRequestPushPermission } from '../../libs/hooks/usePushPermission';
 import { hasErrorCode } from '../../services/apiError';
 
 type SaveDealButtonProps = {
@@ -23,14 +24,16 @@ export function SaveDealButton({ deal, ...buttonProps }: SaveDealButtonProps) {
   const showToast = useShowToast();
   const showError = useErrorToast('deals');
   const openPaywall = usePaywall();
+  const requestPushPermission = useRequestPushPermission();
   const isOffline = useIsOffline();
   const { save, isSaving } = useSaveDeal(deal.id);
   const { savedItemId, title } = deal;
 
   const handleSave = async (): Promise<void> => {
     try {
-      const { isCreated } = await save();
-      showToast({ message: t(isCreated ? 'card.saved' : 'card.alreadySaved') });
+      const savedDeal = await save();
+      showToast({ message: t(savedDeal.isCreated ? 'card.saved' : 'card.alreadySaved') });
+      requestPushPermission(savedDeal);
     } catch (error) {
       if (!hasErrorCode(error, 'item_limit_reached')) {
         showError(error);

@@ -21,7 +21,7 @@ OptionalAmount = Annotated[Decimal | None, BeforeValidator(_parse_amount)]
 
 def parse_page(model: type[Model], content: bytes) -> Model:
     try:
-        return model.model_validate_json(content)
+        return model.model_validate_json(content.decode("utf-8-sig", errors="replace"))
     except ValidationError as error:
         raise CatalogError(f"page is not a product list: {error.errors()[0]['msg']}") from error
 

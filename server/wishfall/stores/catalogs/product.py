@@ -2,6 +2,7 @@
 
 import html
 import re
+import unicodedata
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import ROUND_HALF_UP, Decimal
@@ -20,6 +21,8 @@ _PLAIN_DECIMAL = re.compile(r"[0-9]{1,15}(?:\.[0-9]+)?")
 _AMBIGUOUS_AMOUNT = re.compile(r"\D*[1-9]\d{0,2},\d{3}\D*")
 _NEGATIVE_AMOUNT = re.compile(r"\D*[-−]\s*\d")
 _CURRENCY_SUFFIX = re.compile(r"\s*[A-Z]{3}$")
+# `html.unescape` alone also decodes a name without a semicolon, as in "pen&notebook".
+_HTML_ENTITY = re.compile(r"&#?\w{1,32};")
 _UNSTORABLE_CHARACTER = re.compile(r"[\x00-\x1f\ud800-\udfff]")
 
 
@@ -111,7 +114,8 @@ def _resolve_url(url: str | None, source: CatalogSource) -> str | None:
 
 
 def _clean_title(title: str) -> str:
-    text = _UNSTORABLE_CHARACTER.sub(" ", html.unescape(title))
+    text = _HTML_ENTITY.sub(lambda entity: html.unescape(entity[0]), title)
+    text = _UNSTORABLE_CHARACTER.sub(" ", unicodedata.normalize("NFC", text))
     return " ".join(text.split())[:MAX_TITLE_LENGTH]
 
 
