@@ -5,7 +5,6 @@ from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import ColumnElement, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, func, select, update
@@ -19,10 +18,8 @@ from wishfall.errors import NotFoundError
 from wishfall.items.models import Item
 from wishfall.live.messages import build_user_topic, publish_message
 from wishfall.media.schemas import build_photo
-from wishfall.pagination import Page, decode_cursor, split_page
+from wishfall.pagination import TIMESTAMP_SORT_KEY, Page, decode_cursor, split_page
 from wishfall.stores.models import Store
-
-SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 def create_alert(item: Item, detected: DetectedAlert, created_at: datetime) -> Alert:
@@ -78,7 +75,7 @@ async def list_alerts(
         .limit(limit + 1)
     )
     if cursor is not None:
-        query = query.where(tuple_(*sort_columns) < decode_cursor(cursor, SORT_KEY_ADAPTER))
+        query = query.where(tuple_(*sort_columns) < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
     rows, next_cursor = split_page(
         (await session.exec(query)).all(), limit, lambda row: (row[0].created_at, row[0].id)
     )

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { ItemDetail, PriceHistory } from '../../api';
 import { Button, FieldMessage, Photo } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
@@ -21,8 +21,8 @@ type HistoryQuery = UseQueryResult<PriceHistory>;
 type ItemContentProps = { item: ItemDetail; historyQuery: HistoryQuery };
 
 export function ItemContent({ item, historyQuery }: ItemContentProps) {
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const photoHeight = usePhotoHeight();
   const { data: history, dataUpdatedAt } = historyQuery;
   const series = useMemo(
@@ -35,7 +35,7 @@ export function ItemContent({ item, historyQuery }: ItemContentProps) {
       <PhotoHeader title={item.title} scrollOffset={scrollOffset}>
         <ItemMenu item={item} />
       </PhotoHeader>
-      <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <Animated.ScrollView onScroll={handleScroll} keyboardShouldPersistTaps="handled">
         <Photo
           photo={item.photo}
           storeName={item.storeName}

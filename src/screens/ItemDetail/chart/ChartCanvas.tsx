@@ -3,7 +3,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react
 import { useTheme } from '../../../libs/theme';
 import type { ChartGeometry } from './chartGeometry';
 
-export const TARGET_DASHES = [5, 4];
+const TARGET_DASHES = [5, 4];
 
 type ChartCanvasProps = { geometry: ChartGeometry; width: number; height: number };
 

@@ -15,6 +15,7 @@ import { useFormatters } from '../../../libs/hooks/useFormatters';
 import { createStyles, durations, radii, shadows, spacing } from '../../../libs/theme';
 import { joinMetadata } from '../../../libs/utils/text';
 import { type ChartGeometry, type Cursor, getCenteredLeft } from './chartGeometry';
+import type { MomentFormatter } from './useMomentFormatter';
 
 // A drag that starts horizontally moves the cursor; one that starts vertically scrolls the screen.
 const ACTIVATION_DISTANCE_X = 6;
@@ -26,7 +27,7 @@ type ChartCursorProps = {
   geometry: ChartGeometry;
   width: number;
   currency: string | null;
-  formatMoment: (time: number) => string;
+  formatMoment: MomentFormatter;
 };
 
 /** Owns the drag state, so that a drag re-renders the readout but never the chart. */
@@ -50,8 +51,7 @@ export function ChartCursor({ geometry, ...markerProps }: ChartCursorProps) {
     return Gesture.Race(
       createPan()
         .activeOffsetX([-ACTIVATION_DISTANCE_X, ACTIVATION_DISTANCE_X])
-        .failOffsetY([-FAILURE_DISTANCE_Y, FAILURE_DISTANCE_Y])
-        .withTestId('chart-drag'),
+        .failOffsetY([-FAILURE_DISTANCE_Y, FAILURE_DISTANCE_Y]),
       createPan().activateAfterLongPress(LONG_PRESS_MS),
     );
   }, [cursorX, left, right]);

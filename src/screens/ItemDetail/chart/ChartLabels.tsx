@@ -4,6 +4,8 @@ import { Text, type TextProps } from '../../../components/Text';
 import { useFormatters } from '../../../libs/hooks/useFormatters';
 import { type ChartGeometry, getCenteredLeft, isSavedLabelAbove } from './chartGeometry';
 
+/** An upper estimate, which avoids a second layout pass to measure each label. */
+export const LABEL_CHARACTER_WIDTH = 7.5;
 const LABEL_HEIGHT = 16;
 const SAVED_LABEL_WIDTH = 56;
 const SAVED_LABEL_GAP = 6;

@@ -2,47 +2,38 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../libs/hooks/useFormatters';
-import { spacing } from '../../../libs/theme';
-import { countCalendarDays } from '../../../libs/utils/dates';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartCursor } from './ChartCursor';
-import { computeChartGeometry, getAxisPrices, getTimeTicks } from './chartGeometry';
-import { ChartLabel, ChartLabels } from './ChartLabels';
-import { DAY_MS, getDuration, type PriceSeries } from './priceSeries';
+import { computeChartGeometry, getAxisPrices } from './chartGeometry';
+import { ChartLabels, LABEL_CHARACTER_WIDTH } from './ChartLabels';
+import { getDuration, type PriceSeries } from './priceSeries';
+import { TimeAxis } from './TimeAxis';
+import { useMomentFormatter } from './useMomentFormatter';
 
 export const CHART_HEIGHT = 164;
 
 // Room around the plot for the point markers and the "Saved" and "Sold out" labels.
 const PLOT_INSETS = { left: 10, top: 22, bottom: 18 };
 const AXIS_GAP = 14;
-const AXIS_CHARACTER_WIDTH = 7.5;
-// Over a shorter time, dates alone would repeat along the axis.
-const MIN_DURATION_FOR_DATES_MS = 2 * DAY_MS;
 
 type PriceChartProps = { series: PriceSeries; currency: string | null; targetPrice: number | null };
 
 export function PriceChart({ series, currency, targetPrice }: PriceChartProps) {
   const { t } = useTranslation('item');
-  const { formatAmount, formatDate, formatPrice, formatTime } = useFormatters();
+  const { formatAmount, formatDate, formatPrice } = useFormatters();
   const [width, setWidth] = useState(0);
   const duration = getDuration(series);
+  const formatMoment = useMomentFormatter(duration);
 
   const axisLabels = [...getAxisPrices(series, targetPrice), targetPrice ?? 0].map(formatAmount);
   const axisWidth =
-    AXIS_GAP + AXIS_CHARACTER_WIDTH * Math.max(...axisLabels.map(label => label.length));
+    AXIS_GAP + LABEL_CHARACTER_WIDTH * Math.max(...axisLabels.map(label => label.length));
   const geometry = computeChartGeometry(series, targetPrice, {
     left: PLOT_INSETS.left,
     right: width - axisWidth,
     top: PLOT_INSETS.top,
     bottom: CHART_HEIGHT - PLOT_INSETS.bottom,
   });
-
-  const formatMoment = (time: number) => {
-    const date = new Date(time);
-    const isToday = countCalendarDays(date, new Date()) === 0;
-    const day = isToday ? t('history.today') : formatDate(date, 'short');
-    return duration < MIN_DURATION_FOR_DATES_MS ? `${day}, ${formatTime(date)}` : day;
-  };
 
   const summary = t('history.summary', {
     startDate: formatDate(new Date(series.firstStep.startTime)),
@@ -55,6 +46,7 @@ export function PriceChart({ series, currency, targetPrice }: PriceChartProps) {
   return (
     <View
       accessible
+      testID="price-chart"
       role="img"
       aria-label={summary}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
@@ -75,16 +67,15 @@ export function PriceChart({ series, currency, targetPrice }: PriceChartProps) {
           />
         )}
       </View>
-      <View style={[styles.timeAxis, { marginRight: axisWidth }]}>
-        {[...new Set(getTimeTicks(series).map(formatMoment))].map(label => (
-          <ChartLabel key={label}>{label}</ChartLabel>
-        ))}
-      </View>
+      <TimeAxis
+        series={series}
+        width={Math.max(geometry.plot.right, 0)}
+        formatMoment={formatMoment}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: { height: CHART_HEIGHT },
-  timeAxis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },
 });

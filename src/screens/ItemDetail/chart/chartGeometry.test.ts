@@ -1,5 +1,5 @@
 import { buildTestSeries, createChange } from '../../../../test/priceSeries';
-import { computeChartGeometry, getTimeTicks } from './chartGeometry';
+import { computeChartGeometry, getCenteredLeft, isSavedLabelAbove } from './chartGeometry';
 import { clipSeries, DAY_MS } from './priceSeries';
 
 const PLOT = { left: 0, right: 100, top: 0, bottom: 100 };
@@ -72,6 +72,20 @@ it.each([
   expect(geometry.getCursor(pointerX)).toMatchObject({ x, step: { price } });
 });
 
-it('labels the start, the middle and the end of the time axis', () => {
-  expect(getTimeTicks(series)).toEqual([0, 50 * DAY_MS, 100 * DAY_MS]);
+it.each([
+  [80, true],
+  [120, false],
+])('keeps the Saved label clear of an early change to %d', (price, isAbove) => {
+  const earlyChanges = [createChange(0, 100), createChange(5, price), createChange(50, 60)];
+  const earlyGeometry = computeChartGeometry(buildTestSeries(earlyChanges, 100), null, PLOT);
+
+  expect(isSavedLabelAbove(earlyGeometry, 20)).toBe(isAbove);
+});
+
+it.each([
+  [5, 0],
+  [50, 40],
+  [98, 80],
+])('keeps a label centred on %d inside its container', (centerX, left) => {
+  expect(getCenteredLeft(centerX, 20, 100)).toBe(left);
 });

@@ -1,4 +1,4 @@
-import { findStepAt, getDuration, type PriceSeries, type PriceStep } from './priceSeries';
+import { findStepAt, type PriceSeries, type PriceStep } from './priceSeries';
 import { getPriceTicks } from './priceTicks';
 
 // A sold-out day in a range of years would otherwise be narrower than a pixel.
@@ -105,19 +105,14 @@ export function computeChartGeometry(
   };
 }
 
-/** Whether a label of `labelWidth` at the left edge stays clear of the line only above it. */
+/** The label goes below its point only where the line rises into the space above. */
 export function isSavedLabelAbove({ plot, getCursor }: ChartGeometry, labelWidth: number): boolean {
   const savedY = getCursor(plot.left).y;
-  return savedY === plot.bottom || getCursor(plot.left + labelWidth).y > savedY;
+  return savedY === plot.bottom || getCursor(plot.left + labelWidth).y >= savedY;
 }
 
 /** The left edge of a label that is centred on `centerX` as far as `containerWidth` allows. */
 export function getCenteredLeft(centerX: number, labelWidth: number, containerWidth: number) {
   'worklet';
   return Math.max(Math.min(centerX - labelWidth / 2, containerWidth - labelWidth), 0);
-}
-
-/** The times at the left edge, the centre and the right edge of the plot. */
-export function getTimeTicks(series: PriceSeries): number[] {
-  return [0, 0.5, 1].map(fraction => series.firstStep.startTime + fraction * getDuration(series));
 }
