@@ -38,6 +38,11 @@ async def run_in_process(
     return await asyncio.wrap_future(future)
 
 
+async def start_process_pool() -> None:
+    """Start the workers now, so that no request spends its deadline on their imports."""
+    await asyncio.gather(*(run_in_process(os.getpid) for _ in range(MAX_PROCESS_COUNT)))
+
+
 def shut_down_process_pool() -> None:
     _get_executor().shutdown(cancel_futures=True)
     _get_executor.cache_clear()
