@@ -1,22 +1,16 @@
+import { formatPrice } from '../src/libs/utils/prices';
+import { i18n, type Language } from '../src/locales';
 import type { Billing, BillingProduct, Purchase } from '../src/services/platform';
 import { PRO_PRODUCT_IDS } from '../src/services/proProducts';
 
-export const FAKE_PRODUCTS: BillingProduct[] = [
-  {
-    id: PRO_PRODUCT_IDS.yearly,
-    period: 'yearly',
-    displayPrice: '89.99 zł',
-    price: 89.99,
-    currency: 'PLN',
-  },
-  {
-    id: PRO_PRODUCT_IDS.monthly,
-    period: 'monthly',
-    displayPrice: '12.99 zł',
-    price: 12.99,
-    currency: 'PLN',
-  },
-];
+const PRICES = { yearly: 89.99, monthly: 12.99 };
+
+/** A real store formats the price for the user's region; the fake follows the app's language. */
+export function buildProduct(period: BillingProduct['period']): BillingProduct {
+  const price = PRICES[period];
+  const displayPrice = formatPrice(price, 'PLN', i18n.language as Language);
+  return { id: PRO_PRODUCT_IDS[period], period, displayPrice, price, currency: 'PLN' };
+}
 
 export interface FakeBilling extends Billing {
   /** `refused` completes the purchase with a receipt that the server rejects. */
@@ -59,7 +53,7 @@ export function createFakeBilling(): FakeBilling {
     managementOpenCount: 0,
     async products() {
       requireAvailability();
-      return FAKE_PRODUCTS;
+      return [buildProduct('monthly'), buildProduct('yearly')];
     },
     async purchase(productId, accountId) {
       requireAvailability();

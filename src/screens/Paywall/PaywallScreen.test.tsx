@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { FAKE_PRODUCTS } from '../../../test/fakeBilling';
+import { buildProduct } from '../../../test/fakeBilling';
 import { createFakeServices } from '../../../test/fakeServices';
 import { setOffline } from '../../../test/network';
 import { renderApp } from '../../../test/renderApp';
@@ -40,8 +40,8 @@ test('offers both plans at the store’s prices, with Yearly selected', async ()
   await renderPaywall();
 
   const yearly = await screen.findByRole('radio', { name: /Yearly/, checked: true });
-  expect(yearly).toHaveTextContent(/Best value7\.50\szł a month89\.99 zł/);
-  expect(screen.getByRole('radio', { name: /Monthly/ })).toHaveTextContent(/12\.99 zł/);
+  expect(yearly).toHaveTextContent(/Best value7\.50\szł a month89\.99\szł/);
+  expect(screen.getByRole('radio', { name: /Monthly/ })).toHaveTextContent(/12\.99\szł/);
   expect(screen.getByText(/You’ve saved 20 of 20 items/)).toBeOnTheScreen();
   expect(screen.getByText('Renews at 89.99 zł a year until you cancel.')).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ test('treats an empty product list as an unavailable store', async () => {
 });
 
 test('selects Monthly when the store offers nothing else', async () => {
-  services.billing.products = async () => FAKE_PRODUCTS.filter(p => p.period === 'monthly');
+  services.billing.products = async () => [buildProduct('monthly')];
 
   await renderPaywall();
 

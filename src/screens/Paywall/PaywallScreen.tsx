@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, QueryView, Screen, useShowToast } from '../../components';
 import { useAccount } from '../../libs/hooks/useAccount';
+import { useCountUsage } from '../../libs/hooks/useUsageStatistics';
 import type { ScreenProps } from '../../navigation/routes';
 import { AlreadyPro } from './AlreadyPro';
 import { PlanOffer } from './PlanOffer';
@@ -12,6 +13,7 @@ import { PlanOptionsSkeleton } from './PlanOptions';
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation('paywall');
   const showToast = useShowToast();
+  const countUsage = useCountUsage();
   const accountResult = useAccount();
   const { data: account, refetch } = accountResult;
   const [wasFree, setWasFree] = useState(false);
@@ -21,6 +23,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   // A purchase, a restore and the approval of a pending payment all end here.
   const hasUpgraded = wasFree && account?.plan === 'pro';
   const isFocused = useIsFocused();
+
+  useEffect(() => countUsage('paywall_opened'), [countUsage]);
 
   // A 402 can open this screen while the cache still holds a plan that has lapsed.
   useEffect(() => {

@@ -1,6 +1,7 @@
+import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CardFanArtwork, Photo } from '../../components';
+import { CardFanArtwork } from '../../components';
 import { useItems } from '../../libs/hooks/useItems';
 import { createStyles, radii, shadows } from '../../libs/theme';
 
@@ -29,7 +30,7 @@ export function PhotoFan() {
       {cards ? (
         cards.map(({ item, style }) => (
           <View key={item.id} style={[styles.card, style]}>
-            <Photo photo={item.photo} storeName={item.storeName} style={styles.photo} />
+            <Image source={item.photo?.gridUrl} accessibilityLabel="" style={styles.photo} />
           </View>
         ))
       ) : (
@@ -53,5 +54,5 @@ const useStyles = createStyles(colors => ({
   leftCard: { transform: [{ translateX: -94 }, { translateY: 4 }, { rotate: '-9deg' }] },
   rightCard: { transform: [{ translateX: 94 }, { translateY: 4 }, { rotate: '9deg' }] },
   centerCard: { width: 134, height: 166, transform: [{ translateY: -4 }] },
-  photo: { flex: 1 },
+  photo: { flex: 1, borderRadius: radii.control, backgroundColor: colors.surface },
 }));

@@ -61,6 +61,17 @@ function hasCode(error: unknown, ...codes: iap.ErrorCode[]): boolean {
   return codes.some(code => (error as Partial<iap.PurchaseError> | undefined)?.code === code);
 }
 
+/** Rethrows `error` unless it is an ordinary end of a purchase. */
+function getErrorOutcome(error: unknown): PurchaseOutcome {
+  if (hasCode(error, iap.ErrorCode.UserCancelled)) {
+    return { status: 'cancelled' };
+  }
+  if (hasCode(error, iap.ErrorCode.DeferredPayment, iap.ErrorCode.Pending)) {
+    return { status: 'pending' };
+  }
+  throw error;
+}
+
 function isUnacknowledged(purchase: iap.Purchase): boolean {
   return 'isAcknowledgedAndroid' in purchase && !purchase.isAcknowledgedAndroid;
 }
@@ -79,6 +90,11 @@ export class StoreBilling implements Billing {
 
   async purchase(productId: string, accountId: string): Promise<PurchaseOutcome> {
     await this.connect();
+    // Google Play would sell the other plan beside one that the server has yet to confirm.
+    const [ownedPurchase] = this.collectPaidPurchases(await iap.getAvailablePurchases());
+    if (ownedPurchase) {
+      return { status: 'purchased', purchase: ownedPurchase };
+    }
     try {
       const result = await new Promise<iap.Purchase>((resolve, reject) => {
         this.activeRequest = { productId, resolve, reject };
@@ -87,7 +103,7 @@ export class StoreBilling implements Billing {
       const [purchase] = this.collectPaidPurchases([result]);
       return purchase ? { status: 'purchased', purchase } : { status: 'pending' };
     } catch (error) {
-      return await this.getErrorOutcome(error);
+      return getErrorOutcome(error);
     } finally {
       this.activeRequest = null;
     }
@@ -164,22 +180,6 @@ export class StoreBilling implements Billing {
     for (const purchase of this.collectPaidPurchases([update])) {
       this.listeners.forEach(listener => listener(purchase));
     }
-  }
-
-  private async getErrorOutcome(error: unknown): Promise<PurchaseOutcome> {
-    if (hasCode(error, iap.ErrorCode.UserCancelled)) {
-      return { status: 'cancelled' };
-    }
-    if (hasCode(error, iap.ErrorCode.DeferredPayment, iap.ErrorCode.Pending)) {
-      return { status: 'pending' };
-    }
-    if (hasCode(error, iap.ErrorCode.AlreadyOwned)) {
-      const [purchase] = this.collectPaidPurchases(await iap.getAvailablePurchases());
-      if (purchase) {
-        return { status: 'purchased', purchase };
-      }
-    }
-    throw error;
   }
 
   private collectPaidPurchases(storePurchases: iap.Purchase[]): Purchase[] {
