@@ -24,7 +24,7 @@ from wishfall.logs import AccessLogMiddleware
 from wishfall.media.router import router as media_router
 from wishfall.moderation.router import router as moderation_router
 from wishfall.privacy.router import router as privacy_router
-from wishfall.process_pool import shut_down_process_pool
+from wishfall.process_pool import shut_down_process_pool, start_process_pool
 from wishfall.statistics.router import router as statistics_router
 from wishfall.stores.router import router as stores_router
 from wishfall.tracking.router import router as tracking_router
@@ -52,7 +52,8 @@ ROUTERS = [
 
 
 @asynccontextmanager
-async def release_resources_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    await start_process_pool()
     async with aclosing(app.state.context):
         yield
     shut_down_process_pool()
@@ -63,7 +64,7 @@ def create_routes() -> FastAPI:
     app = FastAPI(
         title="Wishfall",
         version="1.0.0",
-        lifespan=release_resources_on_shutdown,
+        lifespan=manage_resources,
         # The interactive documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
