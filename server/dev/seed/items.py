@@ -5,16 +5,21 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from dev.logins import DEMO_EMAIL, FULL_EMAIL
 from dev.seed.accounts import get_seeded_user
 from dev.settings import DEMO_STORES_PORT
+from wishfall.capture.service import capture_preview
 from wishfall.clock import get_now
 from wishfall.collections.service import add_collection
 from wishfall.context import AppContext
 from wishfall.items.models import ItemStatus
 from wishfall.items.saving import save_link
 from wishfall.items.schemas import ItemCreate
+from wishfall.process_pool import start_process_pool
 
+CAPTURE_ATTEMPT_COUNT = 3
 CONCURRENT_SAVE_COUNT = 4
 COLLECTION_NAMES = ("Home", "Photography", "Outdoors", "Plants")
 
@@ -74,6 +79,7 @@ FULL_ITEMS = [
 
 
 async def seed_items(context: AppContext) -> None:
+    await start_process_pool()
     await seed_wishlist(context, DEMO_EMAIL, DEMO_ITEMS, newest_age=timedelta(days=90))
     await seed_wishlist(context, FULL_EMAIL, FULL_ITEMS, newest_age=timedelta(days=3))
 
@@ -95,7 +101,9 @@ async def seed_wishlist(
             age = newest_age + timedelta(days=index)
             await save_seed_item(context, user.id, seed, collection_ids, age)
 
-    await asyncio.gather(*(save_in_turn(index, seed) for index, seed in enumerate(seeds)))
+    async with asyncio.TaskGroup() as task_group:
+        for index, seed in enumerate(seeds):
+            task_group.create_task(save_in_turn(index, seed))
 
 
 async def save_seed_item(
@@ -111,9 +119,22 @@ async def save_seed_item(
         collection_ids=[collection_ids[name] for name in seed.collection_names],
     )
     async with context.create_session() as session:
+        if seed.typed_title is None:
+            await capture_with_retries(session, context, user_id, request.url)
         item = (await save_link(session, context, user_id, request)).item
         item.created_at = get_now() - age
         if seed.bought_days_ago is not None:
             item.status = ItemStatus.BOUGHT
             item.bought_at = get_now() - timedelta(days=seed.bought_days_ago)
         await session.commit()
+
+
+async def capture_with_retries(
+    session: AsyncSession, context: AppContext, user_id: UUID, url: str
+) -> None:
+    """On a busy machine a capture can miss its deadline, and the save would keep only the link."""
+    for _ in range(CAPTURE_ATTEMPT_COUNT):
+        preview = await capture_preview(session, context, user_id, url)
+        if preview.get_photo():
+            return
+    raise RuntimeError(f"Capturing {url} failed: {preview.failure or 'no photo'}")
