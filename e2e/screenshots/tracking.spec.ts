@@ -19,7 +19,6 @@ const SEEDED_STATES = {
   'item-above-lowest': 'sofa-salon',
   'item-stopped': 'tennis-balls-set',
   'item-unsupported': 'twin-lens-camera',
-  'item-untracked': 'laptop-aurora-14',
   'item-bought': 'red-orchid',
 };
 
@@ -32,8 +31,12 @@ const threeYearsOfChanges = Array.from({ length: 1095 }, (_, day) => {
 // States that the demo account does not have.
 const SCRIPTED_STATES: Record<string, [Partial<ItemDetail>, Partial<PriceHistory>]> = {
   'item-first-point': [{}, { changes: [firstChange], lastCheckedAt: firstChange.checkedAt }],
-  'item-three-years': [{ title: 'W'.repeat(120) }, { changes: threeYearsOfChanges }],
+  'item-three-years': [{}, { changes: threeYearsOfChanges }],
   'item-retrying': [{}, { status: 'retrying', lastCheckedAt: getTimestampDaysAgo(2) }],
+  'item-untracked': [
+    { title: 'W'.repeat(120), priceTracked: false, currentPrice: null, lastCheckedAt: null },
+    { status: 'untracked', canCheckAgain: true, lastCheckedAt: null, changes: [] },
+  ],
   'item-awaiting-price': [
     { price: null, currentPrice: null, inStock: false },
     { changes: [buildPriceChange(3, null, false)] },
@@ -51,6 +54,11 @@ async function openPath(page: Page, path: string): Promise<void> {
 async function waitForContent(page: Page, title: string): Promise<void> {
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
+async function scrollChartIntoView(page: Page): Promise<void> {
+  const chart = page.getByTestId('price-chart').filter({ visible: true });
+  await chart.evaluateAll(charts => charts[0]?.scrollIntoView({ block: 'nearest' }));
 }
 
 async function signInWithItems() {
@@ -109,6 +117,7 @@ describeVariants(() => {
       const item = await findItem(slug);
       await openPath(page, `/items/${item.id}`);
       await waitForContent(page, item.title);
+      await scrollChartIntoView(page);
       await capture(name);
     }
     for (const [name, [itemFields, historyFields]] of Object.entries(SCRIPTED_STATES)) {
@@ -124,6 +133,7 @@ describeVariants(() => {
       await page.route(`${itemUrl}/prices`, route => route.fulfill({ json: history }));
       await openPath(page, `/items/${item.id}`);
       await waitForContent(page, item.title);
+      await scrollChartIntoView(page);
       await capture(name);
     }
   });

@@ -108,7 +108,8 @@ export function computeChartGeometry(
 /** The label goes below its point only where the line rises into the space above. */
 export function isSavedLabelAbove({ plot, getCursor }: ChartGeometry, labelWidth: number): boolean {
   const savedY = getCursor(plot.left).y;
-  return savedY === plot.bottom || getCursor(plot.left + labelWidth).y >= savedY;
+  const lineYs = Array.from({ length: labelWidth }, (_, offset) => getCursor(plot.left + offset).y);
+  return savedY === plot.bottom || Math.min(...lineYs) >= savedY;
 }
 
 /** The left edge of a label that is centred on `centerX` as far as `containerWidth` allows. */
