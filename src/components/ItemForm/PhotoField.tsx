@@ -11,7 +11,7 @@ import { Photo, type PhotoSource } from '../Photo';
 import { useShowToast } from '../ToastProvider';
 import type { ItemFormControl } from './itemFormSchema';
 
-export const PHOTO_ASPECT_RATIO = 14 / 9;
+export const PHOTO_ASPECT_RATIO = 4 / 3;
 
 interface PhotoFieldProps {
   control: ItemFormControl;

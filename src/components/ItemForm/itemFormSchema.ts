@@ -29,7 +29,11 @@ interface TargetPriceRule {
 export function createItemFormSchema(t: TFunction<'addItem'>, targetPriceRule: TargetPriceRule) {
   return z
     .object({
-      title: z.string().trim().min(1, t('validation.titleRequired')),
+      title: z
+        .string()
+        .trim()
+        .min(1, t('validation.titleRequired'))
+        .transform(title => title.replace(/\s*\n\s*/g, ' ')),
       price: createPriceSchema(t),
       targetPrice: createPriceSchema(t).refine(
         amount => amount === null || targetPriceRule.isValid(Number(amount)),
