@@ -1,41 +1,15 @@
-import type { BrowserContextOptions, Page, WebSocketRoute } from '@playwright/test';
+import type { Page, WebSocketRoute } from '@playwright/test';
 
 import { deleteEvent, pauseEvent, removeGift, type EventDetail } from '../src/api';
 import { createDemoProduct } from './support/demoStores';
-import { test as appTest, expect } from './support/fixtures';
 import {
   blockStorage,
   createPublishedEvent,
   expectNoAxeViolations,
   getGiftCard,
   reserveAsAnotherGuest,
-  signInToConsole,
 } from './support/guest';
-
-interface GuestFixtures {
-  /** A published event with two gifts. */
-  event: EventDetail;
-  /** Opens a page in a browser context of its own. */
-  createBrowserPage(options?: BrowserContextOptions): Promise<Page>;
-}
-
-const test = appTest.extend<GuestFixtures>({
-  event: async ({ account }, use) => {
-    const products = await Promise.all([createDemoProduct(), createDemoProduct()]);
-    const items = products.map(({ url }) => ({ url }));
-    await use(await createPublishedEvent(account, items, { title: `Party of ${account.email}` }));
-  },
-
-  createBrowserPage: async ({ browser }, use) => {
-    const pages: Page[] = [];
-    await use(async options => {
-      const page = await browser.newPage(options);
-      pages.push(page);
-      return page;
-    });
-    await Promise.all(pages.map(page => page.close()));
-  },
-});
+import { expect, test } from './support/guestFixtures';
 
 const getReserveButton = (page: Page) =>
   getGiftCard(page, 0).getByRole('button', { name: 'Reserve', exact: true });
@@ -57,14 +31,6 @@ async function reserveFirstGift(page: Page): Promise<string> {
   const privateLink = await dialog.getByRole('textbox').inputValue();
   await dialog.getByRole('button', { name: 'Close' }).click();
   return privateLink;
-}
-
-async function sendReport(page: Page, text: string): Promise<void> {
-  await page.getByRole('button', { name: 'Report this page' }).click();
-  await page.getByLabel('Fraud or a scam').check();
-  await page.getByLabel('Details (optional)').fill(text);
-  await page.getByRole('button', { name: 'Send report' }).click();
-  await expect(page.getByRole('status')).toContainText('A moderator will review this page.');
 }
 
 test('acceptance 09: another guest sees a reserved gift with Reserve disabled', async ({
@@ -260,25 +226,6 @@ test('text without spaces causes no horizontal scroll', async ({ page, account }
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });
 
-test('a reported event ends when a moderator takes it down', async ({
-  page,
-  event,
-  createBrowserPage,
-}) => {
-  await page.goto(event.url);
-  await sendReport(page, '<b>Asks for money</b>');
-  const consolePage = await createBrowserPage();
-  await signInToConsole(consolePage);
-  const reportedEvent = consolePage.getByRole('article', { name: event.title });
-  await expect(reportedEvent).toContainText('<b>Asks for money</b>');
-
-  await reportedEvent.getByRole('button', { name: 'Take down', exact: true }).click();
-  await reportedEvent.getByRole('button', { name: 'Take down event' }).click();
-
-  await expect(page.getByRole('heading', { name: 'This event has ended' })).toBeVisible();
-  await expect(page.locator('html')).not.toContainText(event.title);
-});
-
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`axe in the ${colorScheme} theme`, () => {
     test.use({ colorScheme });
@@ -297,25 +244,6 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await expectNoAxeViolations(page);
 
       await page.getByRole('button', { name: 'Report this page' }).click();
-      await expectNoAxeViolations(page);
-    });
-
-    test('finds no violation in the console', async ({ page, event }) => {
-      await page.goto(event.url);
-      await sendReport(page, 'Asks for money');
-      await signInToConsole(page);
-      const reportedEvent = page.getByRole('article', { name: event.title });
-      await expect(reportedEvent).toBeVisible();
-      await expectNoAxeViolations(page);
-
-      await reportedEvent.getByRole('button', { name: 'Dismiss' }).click();
-      await expect(page.getByRole('status')).toHaveText('Report dismissed.');
-      await page.getByRole('link', { name: 'Past decisions' }).click();
-      await expect(page.getByText(event.title)).toBeVisible();
-      await expectNoAxeViolations(page);
-
-      await page.getByRole('button', { name: 'Sign out' }).click();
-      await expect(page.getByRole('heading', { name: 'Moderator sign-in' })).toBeVisible();
       await expectNoAxeViolations(page);
     });
   });

@@ -21,8 +21,8 @@ const ITEMS = [
 
 const test = screenshotTest.extend<{ captureSizes(name: string): Promise<void> }>({
   // The German and Ukrainian variants exist to check the narrowest layout.
-  captureSizes: async ({ page, viewport, language, capture }, use) =>
-    use(async name => {
+  captureSizes: async ({ page, viewport, language, capture }, provide) =>
+    provide(async name => {
       await capture(name);
       if (language === 'en' && viewport) {
         await page.setViewportSize(DESKTOP);

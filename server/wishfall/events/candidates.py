@@ -10,6 +10,7 @@ from wishfall.events.models import Event, EventGift
 from wishfall.events.queries import build_gift_product
 from wishfall.events.schemas import GiftCandidate
 from wishfall.items.models import Item, ItemStatus
+from wishfall.items.search import build_search_conditions
 from wishfall.pagination import TIMESTAMP_SORT_KEY, Page, decode_cursor, split_page
 from wishfall.stores.models import Store
 
@@ -43,7 +44,7 @@ async def list_gift_candidates(
         select(Item, Store.name)
         .join(Store)
         .where(Item.user_id == event.user_id, Item.status == ItemStatus.ACTIVE)
-        .where(col(Item.title).icontains(search.strip(), autoescape=True))
+        .where(*build_search_conditions(search))
         .order_by(col(Item.created_at).desc(), col(Item.id).desc())
         .limit(limit + 1)
     )
