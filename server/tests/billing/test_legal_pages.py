@@ -3,7 +3,7 @@ import pytest
 
 
 def get_heading(response):
-    return lxml.html.fromstring(response.text).findtext(".//h1")
+    return lxml.html.fromstring(response.text).findtext(".//h1").replace("\N{SOFT HYPHEN}", "")
 
 
 @pytest.mark.parametrize(

@@ -6,6 +6,7 @@ import time_machine
 
 from tests.billing.fake_stores import get_time_after
 from tests.billing.purchases import GRANTED, get_plan, submit_receipt
+from tests.support.factories import insert_item
 from wishfall.billing.jobs import refresh_due_subscriptions
 
 
@@ -113,3 +114,20 @@ async def test_a_long_expired_subscription_is_not_refreshed(owner, google_play, 
     await run_job_at(get_time_after(days=2))
 
     assert google_play.requests == []
+
+
+async def test_after_a_refund_items_stay_and_saving_waits_for_19(
+    owner, app_store, run_job_at, session
+):
+    await submit_receipt(owner, "apple", app_store.set_subscription())
+    items = [await insert_item(session, owner.user) for _ in range(21)]
+    app_store.set_subscription(status=5)
+    await run_job_at(get_time_after(hours=25))
+
+    statuses = []
+    for item in items[:3]:
+        body = {"url": "https://shop.example/new", "title": "Lamp"}
+        statuses.append((await owner.post("/items", json=body)).status_code)
+        await owner.delete(f"/items/{item.id}")
+
+    assert statuses == [402, 402, 201]
