@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { EventDetail } from '../../api';
+import { ConfirmDialog, IconButton, useShowToast } from '../../components';
+import { useDeleteEvent } from '../../libs/hooks/useEvents';
+import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useConfirmation } from './useConfirmation';
+
+/** The header's Edit and Delete buttons. */
+export function EventMenu({ event }: { event: EventDetail }) {
+  const { t } = useTranslation(['events', 'common']);
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const isOffline = useIsOffline();
+  const deleteEvent = useDeleteEvent(event.id);
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(deleteEvent);
+
+  const handleDeleted = () => {
+    closeDialog();
+    showToast({ message: t('toasts.deleted') });
+    navigation.goBack();
+  };
+
+  return (
+    <>
+      {event.isEditable && (
+        <IconButton
+          icon="pencil"
+          label={t('edit')}
+          disabled={isOffline}
+          onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
+        />
+      )}
+      <IconButton
+        icon="trash-outline"
+        label={t('deletion.action')}
+        disabled={isOffline}
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        {...dialogProps}
+        title={t('deletion.title')}
+        message={t(event.isShareable ? 'deletion.sharedMessage' : 'deletion.message')}
+        confirmLabel={t('common:actions.delete')}
+        destructive
+        onConfirm={() => deleteEvent.mutate(undefined, { onSuccess: handleDeleted })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { EventDetail } from '../../api';
+import { RevealDialog, SurpriseSwitch } from '../../components/Event';
+import { useErrorToast } from '../../libs/hooks/useErrorToast';
+import { useSetSurprise } from '../../libs/hooks/useEvents';
+import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useConfirmation } from './useConfirmation';
+
+export function SurpriseSetting({ event }: { event: EventDetail }) {
+  const showError = useErrorToast('events');
+  const isOffline = useIsOffline();
+  const setSurprise = useSetSurprise(event.id);
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(setSurprise);
+
+  const enableSurprise = () => setSurprise.mutate(true, { onError: showError });
+  const disableSurprise = () => setSurprise.mutate(false, { onSuccess: closeDialog });
+
+  return (
+    <>
+      <SurpriseSwitch
+        value={event.surprise}
+        disabled={isOffline || setSurprise.isPending}
+        onValueChange={isOn => (isOn ? enableSurprise() : openDialog())}
+      />
+      <RevealDialog {...dialogProps} onConfirm={disableSurprise} />
+    </>
+  );
+}
