@@ -7,7 +7,8 @@ from wishfall.capture.transport import create_public_transport
 class DemoStoreTransport(httpx.AsyncBaseTransport):
     """Sends `<store>.localhost` to the demo stores, and other hosts to the production transport."""
 
-    def __init__(self) -> None:
+    def __init__(self, port: int = DEMO_STORES_PORT) -> None:
+        self._port = port
         self._demo_transport = httpx.AsyncHTTPTransport()
         self._public_transport = create_public_transport()
 
@@ -16,7 +17,7 @@ class DemoStoreTransport(httpx.AsyncBaseTransport):
             return await self._public_transport.handle_async_request(request)
         loopback_request = httpx.Request(
             request.method,
-            request.url.copy_with(scheme="http", host="127.0.0.1", port=DEMO_STORES_PORT),
+            request.url.copy_with(scheme="http", host="127.0.0.1", port=self._port),
             headers=request.headers,
             stream=request.stream,
             extensions=request.extensions,

@@ -3,8 +3,8 @@ from decimal import Decimal
 
 import pytest
 
+from dev.statements import record_statements
 from tests.support.factories import insert_item
-from tests.support.servers import record_statements
 from wishfall.alerts.models import AlertKind
 from wishfall.alerts.rules import DetectedAlert
 from wishfall.alerts.service import create_alert

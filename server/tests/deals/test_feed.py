@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from dev.statements import record_statements
 from tests.deals.factories import LAMP_URL, follow_store, insert_deals, insert_store
 from tests.support.factories import insert_item
-from tests.support.servers import record_statements
 from wishfall.clock import get_today
 from wishfall.deals.discounts import LowestSource
 

@@ -3,9 +3,9 @@ import re
 import pytest
 from sqlmodel import func, select
 
+from dev.statements import record_statements
 from tests.support.events import create_event, create_published_event, get_error, insert_items
 from tests.support.factories import insert_item
-from tests.support.servers import record_statements
 from wishfall.items.models import Item
 
 

@@ -6,8 +6,9 @@ import pytest
 from websockets import InvalidStatus
 from websockets.asyncio.client import connect
 
+from dev.statements import record_statements
 from tests.support.events import cancel_reservation, create_event, reserve_gift
-from tests.support.servers import record_statements, serve_app
+from tests.support.servers import serve_app
 from wishfall.application import create_app
 from wishfall.events.live import announce_account_deletion
 from wishfall.live.messages import build_user_topic, publish_message

@@ -3,8 +3,8 @@ from decimal import Decimal
 
 import pytest
 
+from dev.statements import record_statements
 from tests.support.factories import insert_item
-from tests.support.servers import record_statements
 from wishfall.clock import get_now
 from wishfall.items.models import ItemStatus
 

@@ -3,9 +3,9 @@ from decimal import Decimal
 import pytest
 import time_machine
 
+from dev.statements import record_statements
 from tests.privacy.sample_rows import fill_user_tables
 from tests.support.factories import insert_item, insert_row
-from tests.support.servers import record_statements
 from wishfall.clock import get_now
 from wishfall.collections.models import Collection, CollectionItem
 from wishfall.events.models import Event, EventGift, Occasion, Reservation

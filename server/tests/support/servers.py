@@ -1,9 +1,8 @@
 import asyncio
 import socket
-from contextlib import asynccontextmanager, contextmanager
+from contextlib import asynccontextmanager
 
 import uvicorn
-from sqlalchemy import event
 
 
 async def wait_until(condition, timeout_seconds=10):
@@ -25,18 +24,3 @@ async def serve_app(app):
         finally:
             server.should_exit = True
             await task
-
-
-@contextmanager
-def record_statements(context):
-    """Yield a list that collects the SQL statements that `context` executes."""
-    statements = []
-
-    def append_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(context.engine.sync_engine, "before_cursor_execute", append_statement)
-    try:
-        yield statements
-    finally:
-        event.remove(context.engine.sync_engine, "before_cursor_execute", append_statement)
