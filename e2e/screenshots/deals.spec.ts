@@ -13,7 +13,9 @@ describeVariants(() => {
     await expect(page.getByTestId('pick-card').first()).toBeVisible();
     // A photo beside the viewport loads only once it has been scrolled into view.
     for (const card of (await page.getByTestId('pick-card').all()).reverse()) {
-      await card.scrollIntoViewIfNeeded();
+      await card.evaluate(element =>
+        element.scrollIntoView({ block: 'nearest', inline: 'center' }),
+      );
     }
     await capture('deals');
 

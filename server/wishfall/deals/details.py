@@ -12,6 +12,7 @@ from wishfall.clock import get_now
 from wishfall.context import AppContext
 from wishfall.deals.discounts import LowestSource, choose_lowest30
 from wishfall.deals.models import Deal
+from wishfall.deals.queries import NEWEST_FIRST
 from wishfall.media.downloads import download_photo
 from wishfall.media.storage import StoredPhoto
 from wishfall.stores.models import Store
@@ -32,7 +33,7 @@ async def complete_next_deals(
         result = await session.exec(
             select(Deal)
             .where(Deal.store_id == store.id, col(Deal.needs_details), Deal.expires_at > get_now())
-            .order_by(col(Deal.deal_date).desc(), col(Deal.id).desc())
+            .order_by(*NEWEST_FIRST)
             .limit(BATCH_SIZE + 1)
         )
         deals = result.all()

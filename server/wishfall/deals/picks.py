@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import union
-from sqlmodel import col, delete, select
+from sqlalchemy import any_, union
+from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.accounts.locks import lock_user
@@ -103,7 +103,8 @@ async def _list_candidates(
     rows = await session.exec(
         select_card_rows(user_id)
         .where(
-            col(Deal.id).in_(deal_ids),
+            # With IN, PostgreSQL expects enough IDs to prefer a scan of the whole table.
+            col(Deal.id) == any_(func.array(deal_ids.scalar_subquery())),
             col(Deal.id).not_in(excluded_deal_ids),
             col(Item.id).is_(None),
         )

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { DealStore } from '../../api';
 import { Avatar, Button, IconButton, ListRow, useShowToast } from '../../components';
@@ -9,6 +9,8 @@ import { useUpdateStoreFollow, type FollowChanges } from '../../libs/hooks/useSt
 import { spacing } from '../../libs/theme';
 
 export const STORE_AVATAR_SIZE = 44;
+// On a narrower screen, or with large text, the store's name needs the avatar's space.
+const MIN_WIDTH_WITH_AVATAR = 350;
 
 export function StoreRow({ store }: { store: DealStore }) {
   const { t } = useTranslation('deals');
@@ -16,6 +18,8 @@ export function StoreRow({ store }: { store: DealStore }) {
   const showError = useErrorToast('deals');
   const isOffline = useIsOffline();
   const { mutateAsync } = useUpdateStoreFollow();
+  const { width, fontScale } = useWindowDimensions();
+  const showsAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
   const { followed, hidden, dealCount, name } = store;
 
   const updateFollow = (changes: FollowChanges) =>
@@ -38,7 +42,7 @@ export function StoreRow({ store }: { store: DealStore }) {
     <ListRow
       title={name}
       subtitle={hidden ? t('stores.hidden') : dealSummary}
-      leading={<Avatar name={name} size={STORE_AVATAR_SIZE} shape="square" />}
+      leading={showsAvatar && <Avatar name={name} size={STORE_AVATAR_SIZE} shape="square" />}
       trailing={
         <>
           <IconButton
