@@ -74,7 +74,6 @@ test('acceptance 05: a bought item moves to Bought, and Restore returns it', asy
   await getCard(page, 'Lamp').click();
   await pressButton(page, 'Mark bought');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
-  await page.goto('/');
   await expect(page.getByRole('button', { name: 'Paste a link' })).toBeVisible();
 
   await pressButton(page, 'Collections');
@@ -116,10 +115,14 @@ test('dragging a collection saves the new order', async ({ page, account, openAp
   await createCollections(account, ['Home', 'Books', 'Trips']);
   await openApp('/collections');
   const lastHandle = (await page.getByRole('button', { name: 'Reorder Trips' }).boundingBox())!;
+  const firstHandle = page.getByRole('button', { name: 'Reorder Home' });
 
-  await page.getByRole('button', { name: 'Reorder Home' }).hover();
+  await firstHandle.hover();
   await page.mouse.down();
-  await expect(page.getByRole('button', { name: 'Reorder Home' })).toBeFocused();
+  // The row grows once the list has picked it up.
+  await expect
+    .poll(async () => (await firstHandle.boundingBox())?.width)
+    .toBeGreaterThan(lastHandle.width);
   await page.mouse.move(lastHandle.x + 20, lastHandle.y + lastHandle.height, { steps: 20 });
   await page.mouse.up();
 

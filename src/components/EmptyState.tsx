@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../libs/hooks/useIsCompactScreen';
 import { spacing } from '../libs/theme';
 import { Button, type ButtonProps } from './Button';
 import { CardFanArtwork, type CardFanIcons } from './CardFanArtwork';
@@ -12,9 +13,12 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icons, title, message, action }: EmptyStateProps) {
+  const isCompactScreen = useIsCompactScreen();
   return (
     <View style={styles.container}>
-      <CardFanArtwork icons={icons} />
+      <View style={isCompactScreen && styles.compactArtwork}>
+        <CardFanArtwork icons={icons} />
+      </View>
       <View style={styles.texts}>
         <Text variant="title" role="heading" align="center">
           {title}
@@ -39,6 +43,8 @@ const styles = StyleSheet.create({
     // More space below than above puts the group at the optical centre.
     paddingBottom: 72,
   },
+  // The negative margin gives back the height that scaling frees.
+  compactArtwork: { marginVertical: -spacing.xxl, transform: [{ scale: 0.65 }] },
   texts: { width: '100%', maxWidth: 300, gap: spacing.sm },
   action: { minWidth: 220 },
 });

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { createStyles, radii, shadows, sizes } from '../libs/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -8,21 +9,28 @@ type FloatingAddButtonProps = { label: string; onPress: () => void; disabled?: b
 export function FloatingAddButton({ label, onPress, disabled }: FloatingAddButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.button}>
-      <Icon name="add" size={28} color="background" />
-    </Touchable>
+    <View style={styles.backing}>
+      <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.button}>
+        <Icon name="add" size={28} color="background" />
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  button: {
+  // Keeps the list from showing through the button when it is pressed or disabled.
+  backing: {
     alignSelf: 'flex-end',
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+    boxShadow: shadows.floating,
+  },
+  button: {
     width: sizes.floatingButton,
     height: sizes.floatingButton,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.text,
-    boxShadow: shadows.floating,
   },
 }));

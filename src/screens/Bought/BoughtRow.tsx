@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ItemSummary } from '../../api';
-import { Button, ListRow, Photo } from '../../components';
+import { Button, IconButton, ListRow, Photo } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
+import { useIsCompactScreen } from '../../libs/hooks/useIsCompactScreen';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { joinMetadata } from '../../libs/utils/text';
 
@@ -14,6 +15,9 @@ export function BoughtRow({ item, isRestoring, onRestore }: BoughtRowProps) {
   const { formatDate, formatPrice } = useFormatters();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const isCompactScreen = useIsCompactScreen();
+  const restoreLabel = t('bought.restoreItem', { title: item.title });
+  const restoreProps = { pending: isRestoring, disabled: isOffline, onPress: onRestore };
 
   return (
     <ListRow
@@ -25,15 +29,22 @@ export function BoughtRow({ item, isRestoring, onRestore }: BoughtRowProps) {
       leading={<Photo photo={item.photo} storeName={item.storeName} style={styles.photo} />}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
       trailing={
-        <Button
-          label={t('bought.restore')}
-          aria-label={t('bought.restoreItem', { title: item.title })}
-          variant="secondary"
-          size="small"
-          pending={isRestoring}
-          disabled={isOffline}
-          onPress={onRestore}
-        />
+        isCompactScreen ? (
+          <IconButton
+            icon="arrow-undo-outline"
+            label={restoreLabel}
+            variant="surface"
+            {...restoreProps}
+          />
+        ) : (
+          <Button
+            label={t('bought.restore')}
+            aria-label={restoreLabel}
+            variant="secondary"
+            size="small"
+            {...restoreProps}
+          />
+        )
       }
     />
   );
