@@ -36,10 +36,21 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(statement.format(sql.Identifier(name)))
 
 
+def close_client_connections(database_url: str) -> None:
+    with connect_to_server(database_url) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+            "WHERE datname = %s AND backend_type = 'client backend'",
+            [get_database_name(database_url)],
+        )
+
+
 def drop_database(database_url: str) -> None:
+    # WITH (FORCE) would fail on an autovacuum worker, which only a superuser can terminate.
+    close_client_connections(database_url)
     name = sql.Identifier(get_database_name(database_url))
     with connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(name))
 
 
 def run_alembic(database_url: str, *arguments: str) -> None:

@@ -11,7 +11,7 @@ from psycopg import sql
 from sqlalchemy.exc import OperationalError
 from sqlmodel import select
 
-from dev.databases import connect_to_server, get_database_name
+from dev.databases import close_client_connections, connect_to_server, get_database_name
 from tests.support.pages import build_product_page
 from tests.support.servers import wait_until
 from wishfall.alerts.models import Alert
@@ -30,12 +30,7 @@ class DatabaseSwitch:
 
     def stop_database(self):
         self._allow_connections(False)
-        with connect_to_server(self._database_url) as connection:
-            connection.execute(
-                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-                "WHERE datname = %s AND backend_type = 'client backend'",
-                [self._name],
-            )
+        close_client_connections(self._database_url)
 
     def start_database(self):
         self._allow_connections(True)
