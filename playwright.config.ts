@@ -26,8 +26,9 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmark/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmark', testDir: 'e2e/benchmark' },
   ],
   webServer: SERVERS.map(server => ({
     ...server,

@@ -14,7 +14,6 @@ import { RecoveryScreen } from './screens/Recovery/RecoveryScreen';
 import { monitorConnectivity } from './services/connectivity.service';
 import { configureHttpClient } from './services/http.service';
 import { PlatformContext, type PlatformServices } from './services/platform';
-import { clearPersistedQueries } from './services/queryCache.service';
 import { SessionService } from './services/session.service';
 
 export function App({ services }: { services: PlatformServices }) {
@@ -36,8 +35,7 @@ export function App({ services }: { services: PlatformServices }) {
           <PlatformContext value={services}>
             <SessionContext value={session}>
               <PendingShareProvider>
-                {/* Cached data that caused the error would cause it again on every launch. */}
-                <ErrorBoundary FallbackComponent={RecoveryScreen} onError={clearPersistedQueries}>
+                <ErrorBoundary FallbackComponent={RecoveryScreen}>
                   <RootNavigator />
                 </ErrorBoundary>
               </PendingShareProvider>

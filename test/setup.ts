@@ -14,9 +14,9 @@ configure({ asyncUtilTimeout: 10_000 });
 // React Query's garbage collection timers outlive a test and would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
-  clearTimeout: timers.clearTimeout,
+  clearTimeout: timer => timers.clearTimeout(Number(timer)),
   setInterval: (callback, delay) => timers.setInterval(callback, delay).unref(),
-  clearInterval: timers.clearInterval,
+  clearInterval: timer => timers.clearInterval(Number(timer)),
 });
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });

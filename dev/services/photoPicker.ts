@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { libraryPhotoPicker } from '../../src/services/phone/photoPicker.service';
 import type { PhotoPicker, PickedPhoto } from '../../src/services/platform';
 
 function pickFile(): Promise<PickedPhoto | null> {
@@ -16,6 +17,5 @@ function pickFile(): Promise<PickedPhoto | null> {
   });
 }
 
-export const previewPhotoPicker: PhotoPicker = {
-  pickPhoto: async () => (Platform.OS === 'web' ? pickFile() : null),
-};
+export const previewPhotoPicker: PhotoPicker =
+  Platform.OS === 'web' ? { pickPhoto: pickFile } : libraryPhotoPicker;

@@ -17,18 +17,18 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   language: ['en', { option: true }],
 
-  account: async ({ language }, use) => use(await createTestAccount(language)),
+  account: async ({ language }, provide) => provide(await createTestAccount(language)),
 
-  openApp: async ({ page, account }, use) =>
-    use(async (path = '/', otherAccount = account) => {
+  openApp: async ({ page, account }, provide) =>
+    provide(async (path = '/', otherAccount = account) => {
       await storeSession(page, otherAccount);
       await page.goto(path);
     }),
 
   pageProblems: [
-    async ({ context }, use) => {
+    async ({ context }, provide) => {
       const problems = collectPageProblems(context);
-      await use(problems);
+      await provide(problems);
       expect(problems).toEqual([]);
     },
     { auto: true },

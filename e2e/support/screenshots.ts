@@ -42,22 +42,24 @@ export const test = appTest.extend<ScreenshotFixtures>({
   variant: ['light', { option: true }],
 
   // Seeded accounts are shared, so their language is replaced in the response instead of stored.
-  page: async ({ page, language }, use) => {
+  page: async ({ page, language }, provide) => {
     await page.route(`${API_URL}/account`, async route => {
       const response = await route.fetch();
       await route.fulfill({ response, json: { ...(await response.json()), locale: language } });
     });
-    await use(page);
+    await provide(page);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
-  t: async ({ language }, use) => {
+  t: async ({ language }, provide) => {
     const options = { resources, lng: language, defaultNS: 'common' };
-    await use(await createInstance().init({ ...options, interpolation: { escapeValue: false } }));
+    await provide(
+      await createInstance().init({ ...options, interpolation: { escapeValue: false } }),
+    );
   },
 
-  capture: async ({ page, variant }, use) =>
-    use(async name => {
+  capture: async ({ page, variant }, provide) =>
+    provide(async name => {
       await waitForImages(page);
       const file = path.join(REPOSITORY_DIRECTORY, 'screenshots', variant, `${name}.png`);
       await page.screenshot({ path: file, animations: 'disabled' });

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components';
+import { useOfflinePrefetch } from '../libs/hooks/useOfflinePrefetch';
 import { usePurchaseSync } from '../libs/hooks/usePurchaseSync';
 import { useLiveUpdates } from '../libs/hooks/useLiveUpdates';
 import { useSharedLinks } from '../libs/hooks/useSharedLinks';
@@ -43,6 +44,7 @@ export function TabNavigator() {
   // The tabs stay mounted below every other screen, so these run for the whole session.
   useAppOpenCounter();
   useLiveUpdates();
+  useOfflinePrefetch();
   usePurchaseSync();
   useSharedLinks();
 

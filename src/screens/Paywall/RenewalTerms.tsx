@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '../../components';
-import { useErrorToast } from '../../libs/hooks/useErrorToast';
+import { useOpenLegalPage } from '../../libs/hooks/useOpenLegalPage';
 import { sizes, spacing } from '../../libs/theme';
-import { useLanguage } from '../../locales';
-import { usePlatform, type BillingProduct } from '../../services/platform';
+import type { BillingProduct } from '../../services/platform';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
 export function RenewalTerms({ product }: { product: BillingProduct | undefined }) {
   const { t } = useTranslation('paywall');
-  const { apiUrl } = usePlatform();
-  const language = useLanguage();
-  const showError = useErrorToast();
+  const openLegalPage = useOpenLegalPage();
 
   return (
     <View>
@@ -24,12 +21,7 @@ export function RenewalTerms({ product }: { product: BillingProduct | undefined 
       )}
       <View style={styles.links}>
         {LEGAL_PAGES.map(page => (
-          <Touchable
-            key={page}
-            role="link"
-            onPress={() => Linking.openURL(`${apiUrl}/${page}?lang=${language}`).catch(showError)}
-            style={styles.link}
-          >
+          <Touchable key={page} role="link" onPress={() => openLegalPage(page)} style={styles.link}>
             <Text variant="caption" color="textSecondary" style={styles.linkText}>
               {t(page)}
             </Text>

@@ -6,6 +6,7 @@ import { ListRow, SwitchRow } from '../../components';
 import { useExportAccount } from '../../libs/hooks/useAccount';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useOpenLegalPage } from '../../libs/hooks/useOpenLegalPage';
 import { useTheme } from '../../libs/theme';
 import { SectionHeading } from './SectionHeading';
 import { useSaveSetting } from './useSaveSetting';
@@ -16,6 +17,7 @@ export function PrivacySection({ account }: { account: Account }) {
   const isOffline = useIsOffline();
   const saveSetting = useSaveSetting();
   const showError = useErrorToast();
+  const openLegalPage = useOpenLegalPage();
   const exportAccount = useExportAccount();
 
   return (
@@ -36,6 +38,13 @@ export function PrivacySection({ account }: { account: Account }) {
         pending={exportAccount.isPending}
         disabled={isOffline}
         onPress={() => exportAccount.mutate(undefined, { onError: showError })}
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title={t('privacy.policy')}
+        role="link"
+        showChevron
+        onPress={() => openLegalPage('privacy')}
       />
     </>
   );

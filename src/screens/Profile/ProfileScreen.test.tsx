@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildAccount } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakeServices';
@@ -114,6 +115,14 @@ test('hands the export to the share sheet as a JSON file', async () => {
       text: '{\n  "exportedAt": "2027-01-10T12:00:00Z"\n}',
     }),
   );
+});
+
+test("opens the privacy policy in the account's language", async () => {
+  const { user } = await openProfile({ locale: 'de' });
+
+  await user.press(await screen.findByText('Datenschutzerklärung'));
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://api.test/privacy?lang=de');
 });
 
 test('offers a retry when the account fails to load', async () => {

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ErrorState } from '../../components';
 import { createStyles } from '../../libs/theme';
+import { clearPersistedQueries } from '../../services/queryCache.service';
 
 /** Replaces the navigator after a render error, so it cannot use `Screen` or navigation. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
@@ -15,6 +16,8 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
 
   useEffect(() => {
     BootSplash.hide({ fade: true });
+    // Cached data that caused the error would cause it again on every retry and launch.
+    clearPersistedQueries();
   }, []);
 
   return (

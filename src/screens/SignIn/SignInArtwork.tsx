@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -17,6 +17,9 @@ const PRICES: Record<Language, { currency: string; before: number; after: number
   uk: { currency: 'UAH', before: 4999, after: 3999 },
 };
 
+/** In a lower window, the full artwork would push the buttons off the screen. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 760;
+
 const CHART_LINE = 'M2 16H52V4H102V20H148V38H196V70H240';
 
 /** Decorative, so it has one set of colours for both themes and does not scale with text size. */
@@ -24,12 +27,13 @@ export function SignInArtwork() {
   const { t } = useTranslation('auth');
   const { formatPrice } = useFormatters();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   const { currency, before, after } = PRICES[useLanguage()];
 
   return (
     <View aria-hidden style={[styles.artwork, { paddingTop: insets.top + spacing.lg }]}>
       <Backdrop />
-      <View style={styles.composition}>
+      <View style={[styles.composition, isCompact && styles.compactComposition]}>
         <View style={styles.card}>
           <View style={styles.product}>
             <View style={styles.photo}>
@@ -47,17 +51,7 @@ export function SignInArtwork() {
               </Text>
             </View>
           </View>
-          <Svg width={248} height={86} viewBox="0 0 248 86">
-            <Path d={`${CHART_LINE}V86H2Z`} fill={colors.accentSurface} />
-            <Path
-              d={CHART_LINE}
-              fill="none"
-              stroke={colors.brand}
-              strokeWidth={3}
-              strokeLinejoin="round"
-            />
-            <Circle cx={240} cy={70} r={6} fill={colors.brand} />
-          </Svg>
+          {!isCompact && <PriceChart />}
         </View>
         <View style={[styles.pill, styles.dropPill]}>
           <PillContent
@@ -65,11 +59,29 @@ export function SignInArtwork() {
             label={t('artwork.cheaper', { amount: formatPrice(before - after, currency) })}
           />
         </View>
-        <View style={[styles.pill, styles.giftPill]}>
-          <PillContent icon="gift" label={t('artwork.reserved')} />
-        </View>
+        {!isCompact && (
+          <View style={[styles.pill, styles.giftPill]}>
+            <PillContent icon="gift" label={t('artwork.reserved')} />
+          </View>
+        )}
       </View>
     </View>
+  );
+}
+
+function PriceChart() {
+  return (
+    <Svg width={248} height={86} viewBox="0 0 248 86">
+      <Path d={`${CHART_LINE}V86H2Z`} fill={colors.accentSurface} />
+      <Path
+        d={CHART_LINE}
+        fill="none"
+        stroke={colors.brand}
+        strokeWidth={3}
+        strokeLinejoin="round"
+      />
+      <Circle cx={240} cy={70} r={6} fill={colors.brand} />
+    </Svg>
   );
 }
 
@@ -117,7 +129,9 @@ const styles = StyleSheet.create({
     paddingTop: 28,
     paddingBottom: 60,
   },
+  compactComposition: { paddingBottom: 0 },
   card: {
+    width: 280,
     gap: spacing.lg,
     padding: spacing.lg,
     borderRadius: radii.sheet,

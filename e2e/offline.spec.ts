@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { createItem } from '../src/api';
+import { QUERY_CACHE_KEY } from '../src/services/storageKeys';
+import type { TestAccount } from './support/accounts';
+import { createDemoProduct } from './support/demoStores';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+
+const BANNER = 'Offline · showing your saved lists';
+
+async function saveItem({ client }: TestAccount, title: string): Promise<string> {
+  const { url } = await createDemoProduct({ title });
+  return (await createItem({ client, body: { url } })).data.id;
+}
+
+function getVisibleText(page: Page, text: string) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+async function waitUntilPersisted(page: Page, text: string): Promise<void> {
+  await expect
+    .poll(() => page.evaluate(key => localStorage.getItem(key), QUERY_CACHE_KEY))
+    .toContain(text);
+}
+
+async function blockApi(page: Page): Promise<void> {
+  await page.route(`${API_URL}/**`, route => route.abort('internetdisconnected'));
+}
+
+/** A phone has its code installed, so only the API is cut off while Metro still serves the app. */
+async function reloadOffline(page: Page): Promise<void> {
+  await blockApi(page);
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.reload();
+}
+
+test('an opened item and the wishlist are readable offline after a reload', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const itemId = await saveItem(account, 'Pendant lamp');
+  await openApp(`/items/${itemId}`);
+  await waitUntilPersisted(page, `"detail","${itemId}"`);
+  await waitUntilPersisted(page, '"status":"bought"');
+
+  await reloadOffline(page);
+
+  await expect(page.getByRole('heading', { name: 'Pendant lamp' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mark bought' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Add item' })).toBeDisabled();
+  await expect(getVisibleText(page, BANNER)).toBeVisible();
+  await expect(getVisibleText(page, 'Pendant lamp')).toBeVisible();
+});
+
+test('reconnecting refreshes the wishlist', async ({ page, context, account, openApp }) => {
+  await openApp();
+  await expect(page.getByText('0/20')).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText(BANNER)).toBeVisible();
+  await saveItem(account, 'Oak stool');
+
+  await context.setOffline(false);
+
+  await expect(page.getByText('Oak stool')).toBeVisible();
+  await expect(page.getByText(BANNER)).toBeHidden();
+});
+
+test('an unreachable server shows a retry and keeps the session', async ({ page, openApp }) => {
+  await blockApi(page);
+  await openApp();
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await expect(retryButton).toBeVisible();
+  await page.unrouteAll();
+
+  await retryButton.click();
+
+  await expect(page.getByText('Start your wishlist')).toBeVisible();
+});
