@@ -4,7 +4,14 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from wishfall.capture.robots import CACHE_TTL_SECONDS, RobotsCache, RobotsPolicy, parse_robots
+from wishfall.capture.robots import (
+    CACHE_TTL_SECONDS,
+    MAX_CACHE_BYTES,
+    RobotsCache,
+    RobotsPolicy,
+    RobotsRule,
+    parse_robots,
+)
 
 
 def is_allowed(text, path):
@@ -70,13 +77,14 @@ def test_rules_before_any_user_agent_are_ignored():
 
 
 class RecordingLoader:
-    def __init__(self):
+    def __init__(self, *rules):
+        self.policy = RobotsPolicy(rules)
         self.origins = []
 
     async def __call__(self, origin):
         self.origins.append(origin)
         await asyncio.sleep(0)
-        return RobotsPolicy()
+        return self.policy
 
 
 async def test_concurrent_requests_share_one_download():
@@ -98,3 +106,13 @@ async def test_expired_policy_is_downloaded_again():
         await cache.get_policy("https://store.test")
 
     assert loader.origins == ["https://store.test"] * 2
+
+
+async def test_oldest_policy_is_evicted_past_the_size_limit():
+    loader = RecordingLoader(RobotsRule("/" * (MAX_CACHE_BYTES // 3), is_allowed=False))
+    cache = RobotsCache(loader)
+
+    for origin in ("a", "b", "c", "b", "a"):
+        await cache.get_policy(origin)
+
+    assert loader.origins == ["a", "b", "c", "a"]

@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 import pytest
+from sqlmodel import select
 
 from tests.support.factories import insert_item, insert_row
 from tests.support.pages import build_image
@@ -78,6 +79,25 @@ async def test_detail_names_the_events_of_the_item(owner, gift):
     item = (await owner.get(f"/items/{gift.item_id}")).json()
 
     assert item["events"] == [{"id": str(gift.event_id), "title": "Birthday"}]
+
+
+@pytest.mark.parametrize(
+    ("method", "suffix", "arguments"),
+    [
+        ("PATCH", "", {"json": {"title": "Floor lamp"}}),
+        ("PUT", "/photo", {"files": {"photo": build_image()}}),
+        ("DELETE", "", {}),
+    ],
+)
+async def test_change_to_a_gift_refreshes_its_guest_page(
+    owner, session, gift, method, suffix, arguments
+):
+    revision_query = select(Event.revision).where(Event.id == gift.event_id)
+    previous_revision = (await session.exec(revision_query)).one()
+
+    await owner.request(method, f"/items/{gift.item_id}{suffix}", **arguments)
+
+    assert (await session.exec(revision_query)).one() == previous_revision + 1
 
 
 async def test_marking_bought_twice_keeps_the_first_time(owner, item_path):

@@ -11,8 +11,10 @@ from urllib.parse import quote, unquote
 from weakref import WeakValueDictionary
 
 CACHE_TTL_SECONDS = 60 * 60
-MAX_CACHED_ORIGIN_COUNT = 1000
+# Users choose the origins, and the rules of one file can take megabytes.
+MAX_CACHE_BYTES = 32 * 1024 * 1024
 
+_OBJECT_OVERHEAD_BYTES = 250
 _PERCENT_ESCAPE = re.compile(r"%[0-9a-fA-F]{2}")
 _PRODUCT_TOKEN = re.compile(r"[a-z_-]+|\*")
 _UNRESERVED_CHARACTERS = frozenset(string.ascii_letters + string.digits + "-._~")
@@ -108,6 +110,7 @@ def _matches_pattern(pattern: str, path: str) -> bool:
 class _CacheEntry:
     policy: RobotsPolicy
     expires_at: float
+    byte_count: int
 
 
 class RobotsCache:
@@ -116,15 +119,26 @@ class RobotsCache:
     def __init__(self, load_policy: Callable[[str], Awaitable[RobotsPolicy]]) -> None:
         self._load_policy = load_policy
         self._entries: OrderedDict[str, _CacheEntry] = OrderedDict()
+        self._byte_count = 0
         self._locks: WeakValueDictionary[str, asyncio.Lock] = WeakValueDictionary()
 
     async def get_policy(self, origin: str) -> RobotsPolicy:
         async with self._locks.setdefault(origin, asyncio.Lock()):
             entry = self._entries.get(origin)
-            if entry is None or entry.expires_at <= time.time():
-                policy = await self._load_policy(origin)
-                entry = self._entries[origin] = _CacheEntry(policy, time.time() + CACHE_TTL_SECONDS)
-            self._entries.move_to_end(origin)
-            if len(self._entries) > MAX_CACHED_ORIGIN_COUNT:
-                self._entries.popitem(last=False)
-            return entry.policy
+            if entry and entry.expires_at > time.time():
+                return entry.policy
+            policy = await self._load_policy(origin)
+            self._store_policy(origin, policy)
+            return policy
+
+    def _store_policy(self, origin: str, policy: RobotsPolicy) -> None:
+        """Evicts the oldest entries once the estimated size exceeds `MAX_CACHE_BYTES`."""
+        if expired_entry := self._entries.pop(origin, None):
+            self._byte_count -= expired_entry.byte_count
+        texts = (origin, *(rule.pattern for rule in policy.rules))
+        byte_count = sum(len(text) + _OBJECT_OVERHEAD_BYTES for text in texts)
+        self._entries[origin] = _CacheEntry(policy, time.time() + CACHE_TTL_SECONDS, byte_count)
+        self._byte_count += byte_count
+        while self._byte_count > MAX_CACHE_BYTES:
+            _, evicted_entry = self._entries.popitem(last=False)
+            self._byte_count -= evicted_entry.byte_count
