@@ -30,24 +30,25 @@ from wishfall.stores.router import router as stores_router
 from wishfall.tracking.router import router as tracking_router
 from wishfall.web.router import router as web_router
 
+# A request is compared with the routes in this order, so the most requested come first.
 ROUTERS = [
-    health_router,
-    accounts_router,
-    alerts_router,
-    billing_router,
-    capture_router,
-    collections_router,
-    deals_router,
-    events_router,
-    guest_router,
     items_router,
     media_router,
+    alerts_router,
+    deals_router,
+    guest_router,
+    tracking_router,
+    accounts_router,
+    collections_router,
+    events_router,
+    capture_router,
+    stores_router,
+    web_router,
+    health_router,
+    billing_router,
     moderation_router,
     privacy_router,
     statistics_router,
-    stores_router,
-    tracking_router,
-    web_router,
 ]
 
 

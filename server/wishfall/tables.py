@@ -5,6 +5,8 @@ from enum import StrEnum
 from typing import Annotated, Any
 
 from sqlalchemy import Enum
+from sqlalchemy.orm import load_only
+from sqlalchemy.orm.interfaces import ORMOption
 from sqlmodel import Field, SQLModel
 
 SQLModel.metadata.naming_convention = {
@@ -37,3 +39,11 @@ def create_enum_type(enum_class: type[StrEnum]) -> Any:
         length=32,
         values_callable=lambda members: [member.value for member in members],
     )
+
+
+def load_only_fields(model: type[Table], *field_names: str) -> ORMOption:
+    """Load the primary key and `field_names`; reading another field then raises an error.
+
+    Takes names because SQLModel's annotations do not satisfy those of `load_only`.
+    """
+    return load_only(*(getattr(model, name) for name in field_names), raiseload=True)

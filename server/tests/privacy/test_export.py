@@ -37,9 +37,8 @@ async def test_the_export_has_every_kind_of_own_record_only(owner, other_user, c
     assert {name: len(export[name]) for name in LIST_NAMES} == dict.fromkeys(LIST_NAMES, 1)
 
 
-async def test_an_item_keeps_its_text_and_price_history(owner, session):
-    item = await insert_item(session, owner.user, title='Käse & "Öl" <b>')
-    for price in ("100.00", "80.50"):
+async def insert_prices(session, item, *prices):
+    for price in prices:
         point = PricePoint(
             item_id=item.id,
             price=Decimal(price),
@@ -49,10 +48,26 @@ async def test_an_item_keeps_its_text_and_price_history(owner, session):
         )
         await insert_row(session, point)
 
+
+async def test_an_item_keeps_its_text_and_price_history(owner, session):
+    item = await insert_item(session, owner.user, title='Käse & "Öl" <b>')
+    await insert_prices(session, item, "100.00", "80.50")
+
     [exported_item] = (await export_account(owner))["items"]
 
     assert exported_item["title"] == 'Käse & "Öl" <b>'
     assert [point["price"] for point in exported_item["priceHistory"]] == ["100.00", "80.50"]
+
+
+async def test_each_price_history_omits_its_own_repeated_prices(owner, session):
+    for _ in range(2):
+        item = await insert_item(session, owner.user)
+        await insert_prices(session, item, "100.00", "100.00", "80.50", "100.00")
+
+    items = (await export_account(owner))["items"]
+
+    histories = [[point["price"] for point in item["priceHistory"]] for item in items]
+    assert histories == [["100.00", "80.50", "100.00"]] * 2
 
 
 async def test_collections_and_events_list_their_items(owner, session):

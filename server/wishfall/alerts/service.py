@@ -5,7 +5,7 @@ from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, tuple_
+from sqlalchemy import ColumnElement, bindparam, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -17,9 +17,22 @@ from wishfall.clock import get_now
 from wishfall.errors import NotFoundError
 from wishfall.items.models import Item
 from wishfall.live.messages import build_user_topic, publish_message
+from wishfall.media.models import PhotoColumns
 from wishfall.media.schemas import build_photo
 from wishfall.pagination import TIMESTAMP_SORT_KEY, Page, decode_cursor, split_page
 from wishfall.stores.models import Store
+from wishfall.tables import load_only_fields
+
+_SORT_COLUMNS = (col(Alert.created_at), col(Alert.id))
+_INBOX_QUERY = (
+    select(Alert, Item, Store.name)
+    .join(Item, col(Item.id) == Alert.item_id)
+    .join(Store)
+    .where(Alert.user_id == bindparam("user_id"))
+    .order_by(*(column.desc() for column in _SORT_COLUMNS))
+    .limit(bindparam("limit"))
+    .options(load_only_fields(Item, "title", *PhotoColumns.model_fields))
+)
 
 
 def create_alert(item: Item, detected: DetectedAlert, created_at: datetime) -> Alert:
@@ -65,20 +78,11 @@ def build_inbox_alert(public_url: str, alert: Alert, item: Item, store_name: str
 async def list_alerts(
     session: AsyncSession, public_url: str, user_id: UUID, cursor: str | None, limit: int
 ) -> Page[InboxAlert]:
-    sort_columns = (col(Alert.created_at), col(Alert.id))
-    query = (
-        select(Alert, Item, Store.name)
-        .join(Item, col(Item.id) == Alert.item_id)
-        .join(Store)
-        .where(Alert.user_id == user_id)
-        .order_by(*(column.desc() for column in sort_columns))
-        .limit(limit + 1)
-    )
+    query = _INBOX_QUERY
     if cursor is not None:
-        query = query.where(tuple_(*sort_columns) < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
-    rows, next_cursor = split_page(
-        (await session.exec(query)).all(), limit, lambda row: (row[0].created_at, row[0].id)
-    )
+        query = query.where(tuple_(*_SORT_COLUMNS) < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
+    result = await session.exec(query, params={"user_id": user_id, "limit": limit + 1})
+    rows, next_cursor = split_page(result.all(), limit, lambda row: (row[0].created_at, row[0].id))
     alerts = [build_inbox_alert(public_url, *row) for row in rows]
     return Page(items=alerts, next_cursor=next_cursor)
 

@@ -1,8 +1,9 @@
 """The building blocks that the feed and the picks share."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, true
+from sqlalchemy import BindParameter, ColumnElement, Select, bindparam, true
 from sqlmodel import and_, col, func, select
 from sqlmodel.sql.expression import Select as RowSelect
 
@@ -21,16 +22,20 @@ CardRow = tuple[Deal, str, UUID | None]
 
 
 def select_newest_deal_ids(
-    user_id: UUID, limit_per_store: int, *conditions: ColumnElement[bool]
+    user_id: UUID | BindParameter[UUID],
+    limit_per_store: int | BindParameter[int],
+    *conditions: ColumnElement[bool],
 ) -> Select[tuple[UUID]]:
     """Select the newest running deals of each store that the user sees, newest first.
 
     The lateral join reads `limit_per_store` index entries for each store, whatever the table size.
     """
     stores = select_visible_store_ids(user_id).subquery()
+    # Evaluated at each execution, because the feed builds its statement once.
+    now: BindParameter[datetime] = bindparam(None, callable_=get_now)
     deals = (
         select(col(Deal.id), col(Deal.deal_date))
-        .where(Deal.store_id == stores.c.store_id, Deal.expires_at > get_now(), *conditions)
+        .where(Deal.store_id == stores.c.store_id, Deal.expires_at > now, *conditions)
         .order_by(*NEWEST_FIRST)
         .limit(limit_per_store)
         .correlate(stores)
@@ -43,7 +48,7 @@ def select_newest_deal_ids(
     )
 
 
-def select_card_rows(user_id: UUID) -> RowSelect[tuple[Deal, str, UUID]]:
+def select_card_rows(user_id: UUID | BindParameter[UUID]) -> RowSelect[tuple[Deal, str, UUID]]:
     item_url = func.coalesce(Deal.resolved_url, Deal.url)
     return (
         select(Deal, Store.name, Item.id)

@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlalchemy.orm import load_only
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -14,8 +13,10 @@ from wishfall.events.transitions import ENDED_STATES
 from wishfall.items.models import Item
 from wishfall.items.pricing import get_shown_price
 from wishfall.localization import Locale, format_price
+from wishfall.media.models import PhotoColumns
 from wishfall.media.storage import StoredPhoto
 from wishfall.stores.models import Store
+from wishfall.tables import load_only_fields
 
 # The app's rule for a square frame: a photo is cropped up to this ratio of its sides.
 MAX_CROP_RATIO = 1.7
@@ -81,18 +82,7 @@ def _build_gift_card(
     )
 
 
-_SHOWN_ITEM_COLUMNS = (
-    "title",
-    "url",
-    "currency",
-    "saved_price",
-    "current_price",
-    "in_stock",
-    "photo_name",
-    "photo_width",
-    "photo_height",
-)
-# Built once, so that SQLAlchemy does not compute the statement's cache key on every request.
+_SHOWN_ITEM_FIELDS = ("title", "url", "currency", "saved_price", "current_price", "in_stock")
 _PAGE_QUERY: Select[tuple[Event, UUID | None, Item, str, bool]] = (
     Select(Event, col(EventGift.id), Item, col(Store.name), col(Reservation.id).is_not(None))
     .outerjoin_from(Event, EventGift)
@@ -100,7 +90,7 @@ _PAGE_QUERY: Select[tuple[Event, UUID | None, Item, str, bool]] = (
     .outerjoin_from(Item, Store)
     .outerjoin_from(EventGift, Reservation)
     .order_by(col(EventGift.position))
-    .options(load_only(*(getattr(Item, name) for name in _SHOWN_ITEM_COLUMNS), raiseload=True))
+    .options(load_only_fields(Item, *_SHOWN_ITEM_FIELDS, *PhotoColumns.model_fields))
 )
 _GUEST_QUERY = _PAGE_QUERY.where(Event.slug == bindparam("slug"), Event.state != EventState.DRAFT)
 _PREVIEW_QUERY = _PAGE_QUERY.where(Event.preview_slug == bindparam("slug"))

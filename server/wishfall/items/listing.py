@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cache
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field, StringConstraints, TypeAdapter
-from sqlalchemy import ColumnElement, SQLColumnExpression, literal
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, literal
 from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -85,17 +86,13 @@ async def load_item_page(
     cursor: str | None,
     limit: int,
 ) -> Page[ItemSummary]:
-    ordering = _choose_ordering(sort, item_filter.status)
-    statement = (
-        Select[Any](Item, col(Store.name), *ordering.columns)
-        .join_from(Item, Store)
-        .where(col(Item.user_id) == user_id, *_build_filter_conditions(item_filter))
-        .order_by(*(key.desc() if ordering.is_descending else key for key in ordering.columns))
-        .limit(limit + 1)
-    )
+    statement = _select_items(sort, item_filter.status)
+    for condition in _build_filter_conditions(item_filter):
+        statement = statement.where(condition)
     if cursor:
+        ordering = _choose_ordering(sort, item_filter.status)
         statement = statement.where(_build_cursor_condition(ordering, cursor))
-    result = await session.exec(statement)
+    result = await session.exec(statement, params={"user_id": user_id, "limit": limit + 1})
     rows, next_cursor = split_page(result.all(), limit, lambda row: tuple(row[2:]))
     return Page(
         items=[build_item_summary(public_url, item, store_name) for item, store_name, *_ in rows],
@@ -114,6 +111,19 @@ async def count_active_items(session: AsyncSession, user_id: UUID) -> ItemCounts
     return ItemCounts(active_count=active_count, cheaper_count=cheaper_count)
 
 
+@cache
+def _select_items(sort: ItemSort, status: ItemStatus) -> Select[Any]:
+    """Each row holds the item, the name of its store, and then its sort key."""
+    ordering = _choose_ordering(sort, status)
+    return (
+        Select[Any](Item, col(Store.name), *ordering.columns)
+        .join_from(Item, Store)
+        .where(Item.user_id == bindparam("user_id"), Item.status == status)
+        .order_by(*(key.desc() if ordering.is_descending else key for key in ordering.columns))
+        .limit(bindparam("limit"))
+    )
+
+
 def _choose_ordering(sort: ItemSort, status: ItemStatus) -> _Ordering:
     if sort is ItemSort.NEWEST and status is ItemStatus.BOUGHT:
         return _RECENTLY_BOUGHT_ORDERING
@@ -127,10 +137,10 @@ def _build_cursor_condition(ordering: _Ordering, cursor: str) -> ColumnElement[b
 
 
 def _build_filter_conditions(item_filter: ItemFilter) -> list[ColumnElement[bool]]:
-    conditions = [col(Item.status) == item_filter.status]
+    conditions = build_search_conditions(item_filter.search)
     if item_filter.collection_id:
         member_ids = select(CollectionItem.item_id).where(
             CollectionItem.collection_id == item_filter.collection_id
         )
         conditions.append(col(Item.id).in_(member_ids))
-    return conditions + build_search_conditions(item_filter.search)
+    return conditions

@@ -34,10 +34,7 @@ router = APIRouter(prefix="/items", tags=["items"])
 async def _commit_and_describe(
     session: AsyncSession, context: AppContext, item: Item
 ) -> ItemDetail:
-    await session.flush()
-    # Reloading gives prices the column's two decimal places.
-    await session.refresh(item)
-    detail = await load_item_detail(session, context.settings.public_url, item)
+    detail = await load_item_detail(session, context.settings.public_url, item.user_id, item.id)
     await session.commit()
     return detail
 
@@ -96,8 +93,7 @@ async def get_item_counts(user: CurrentUser, session: SessionDep) -> ItemCounts:
 async def get_item(
     item_id: UUID, user: CurrentUser, session: SessionDep, context: ContextDep
 ) -> ItemDetail:
-    item = await get_owned_item(session, user.id, item_id)
-    return await load_item_detail(session, context.settings.public_url, item)
+    return await load_item_detail(session, context.settings.public_url, user.id, item_id)
 
 
 @router.patch("/{item_id}")
@@ -115,8 +111,8 @@ async def upload_item_photo(
     item_id: UUID, photo: UploadFile, user: CurrentUser, session: SessionDep, context: ContextDep
 ) -> ItemDetail:
     content = await photo.read()
-    item = await replace_item_photo(session, context.photo_storage, user.id, item_id, content)
-    return await load_item_detail(session, context.settings.public_url, item)
+    await replace_item_photo(session, context.photo_storage, user.id, item_id, content)
+    return await load_item_detail(session, context.settings.public_url, user.id, item_id)
 
 
 @router.post("/{item_id}/bought")

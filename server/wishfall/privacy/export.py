@@ -29,6 +29,7 @@ from wishfall.privacy.schemas import (
     ExportedSubscription,
 )
 from wishfall.stores.models import Store, StoreFollow
+from wishfall.tracking.history import select_price_changes
 from wishfall.tracking.models import PricePoint
 
 PRICE_POINT_BATCH_SIZE = 1000
@@ -62,16 +63,15 @@ async def build_export(session: AsyncSession, user: User, public_url: str) -> Ac
 async def export_price_histories(
     session: AsyncSession, user_id: UUID
 ) -> defaultdict[UUID, list[ExportedPricePoint]]:
-    # Read in batches, so that years of daily points do not block the event loop.
-    points = await session.stream_scalars(
-        select(PricePoint)
-        .join(Item)
-        .where(Item.user_id == user_id)
-        .order_by(col(PricePoint.checked_at))
-        .execution_options(yield_per=PRICE_POINT_BATCH_SIZE)
-    )
+    item_ids = select(Item.id).where(Item.user_id == user_id)
+    changes = await session.stream(select_price_changes(col(PricePoint.item_id).in_(item_ids)))
+    # Read in batches, so that years of changes do not block the event loop.
     return group_by_id(
-        [(point.item_id, ExportedPricePoint.model_validate(point)) async for point in points]
+        [
+            (change.item_id, ExportedPricePoint.model_validate(change))
+            async for batch in changes.partitions(PRICE_POINT_BATCH_SIZE)
+            for change in batch
+        ]
     )
 
 

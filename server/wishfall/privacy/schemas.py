@@ -40,6 +40,8 @@ class ExportedPricePoint(ApiModel):
 
 
 class ExportedItem(ApiModel):
+    """`priceHistory` holds the first observation and each later one that differs."""
+
     id: UUID
     url: str
     title: str

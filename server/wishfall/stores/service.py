@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import BindParameter
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -17,7 +18,7 @@ async def get_or_create_store(session: AsyncSession, url: str, name: str | None 
     return (await session.exec(select(Store).where(Store.domain == domain))).one()
 
 
-def select_visible_store_ids(user_id: UUID) -> SelectOfScalar[UUID]:
+def select_visible_store_ids(user_id: UUID | BindParameter[UUID]) -> SelectOfScalar[UUID]:
     """Select the stores whose deals the user sees: followed, not hidden, and still read."""
     return (
         select(StoreFollow.store_id)

@@ -1,8 +1,11 @@
 """An item's observed prices and the state of its tracking."""
 
-from sqlalchemy import tuple_
-from sqlmodel import col, func, or_, select
+from typing import Any
+
+from sqlalchemy import ColumnElement, tuple_
+from sqlmodel import col, func, or_
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from wishfall.items.models import Item, ItemStatus
 from wishfall.stores.models import Store
@@ -20,24 +23,24 @@ def get_tracking_status(item: Item, store: Store) -> TrackingStatus:
     return TrackingStatus.RETRYING if item.failed_check_count else TrackingStatus.ACTIVE
 
 
+def select_price_changes(*conditions: ColumnElement[bool]) -> Select[Any]:
+    """Select the points that match `conditions` and differ from the item's previous such point."""
+    values = (col(PricePoint.price), col(PricePoint.currency), col(PricePoint.in_stock))
+    item_id, checked_at = col(PricePoint.item_id), col(PricePoint.checked_at)
+    previous_values = [
+        func.lag(value).over(partition_by=item_id, order_by=(checked_at, col(PricePoint.id)))
+        for value in values
+    ]
+    is_change = tuple_(*values).is_distinct_from(tuple_(*previous_values)).label("is_change")
+    points = Select[Any](item_id, checked_at, *values, is_change).where(*conditions).subquery()
+    return Select[Any](points).where(points.c.is_change).order_by(points.c.checked_at)
+
+
 async def list_price_changes(session: AsyncSession, item: Item) -> list[PriceChange]:
-    """Omit repeated daily points, and points from before a restart in another currency."""
-    price, in_stock = col(PricePoint.price), col(PricePoint.in_stock)
-    time_order = (col(PricePoint.checked_at), col(PricePoint.id))
-    previous_values = tuple_(
-        func.lag(price).over(order_by=time_order), func.lag(in_stock).over(order_by=time_order)
-    )
-    is_change = tuple_(price, in_stock).is_distinct_from(previous_values)
-    points = (
-        select(col(PricePoint.checked_at), price, in_stock, is_change.label("is_change"))
-        .where(PricePoint.item_id == item.id)
-        .where(or_(price.is_(None), PricePoint.currency == item.currency))
-        .subquery()
-    )
+    """Omit the points from before a restart in another currency."""
+    is_comparable = or_(col(PricePoint.price).is_(None), PricePoint.currency == item.currency)
     rows = await session.exec(
-        select(points.c.checked_at, points.c.price, points.c.in_stock)
-        .where(points.c.is_change)
-        .order_by(points.c.checked_at)
+        select_price_changes(col(PricePoint.item_id) == item.id, is_comparable)
     )
     return [PriceChange.model_validate(row) for row in rows]
 
