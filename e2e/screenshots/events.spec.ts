@@ -67,7 +67,7 @@ describeVariants(() => {
     await capture('event-form-edit');
     await getButton(page, t('actions.close')).click();
 
-    await getButton(page, t('events:gifts.add')).click();
+    await getButton(page, t('events:gifts.addShort')).click();
     await page.getByRole('checkbox', { name: /^Tufted sofa/ }).click();
     await capture('gift-picker');
     await page.getByRole('searchbox').fill('grand piano');

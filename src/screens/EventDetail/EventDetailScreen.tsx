@@ -4,10 +4,10 @@ import { useEvent } from '../../libs/hooks/useEvents';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorStatus } from '../../services/apiError';
 import { EventActions } from './EventActions';
-import { EventMenu } from './EventMenu';
 import { EventOverview } from './EventOverview';
 import { EventSkeleton } from './EventSkeleton';
 import { GiftList } from './GiftList';
+import { HeaderButtons } from './HeaderButtons';
 
 export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>) {
   const { t } = useTranslation('events');
@@ -29,7 +29,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   }
   return (
     <Screen
-      header={<Header trailing={event && <EventMenu event={event} />} />}
+      header={<Header trailing={event && <HeaderButtons event={event} />} />}
       footer={event && event.allowedActions.length > 0 && <EventActions event={event} />}
     >
       <QueryView query={eventQuery} skeleton={<EventSkeleton />}>

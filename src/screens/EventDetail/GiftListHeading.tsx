@@ -17,7 +17,6 @@ export function GiftListHeading({ event }: { event: EventDetail }) {
   const reservedCount = event.gifts.filter(gift => gift.reservation !== null).length;
   const showsReservations = !event.surprise && event.state !== 'draft' && giftCount > 0;
   const addAction = {
-    label: t('gifts.add'),
     icon: 'add',
     disabled: isOffline,
     onPress: () => navigation.navigate('GiftPicker', { eventId: event.id }),
@@ -33,7 +32,13 @@ export function GiftListHeading({ event }: { event: EventDetail }) {
         <Text color="textSecondary" align="center">
           {t('gifts.empty.message')}
         </Text>
-        <Button {...addAction} variant="outline" size="small" style={styles.emptyAction} />
+        <Button
+          {...addAction}
+          label={t('gifts.add')}
+          variant="outline"
+          size="small"
+          style={styles.emptyAction}
+        />
       </View>
     );
   }
@@ -49,7 +54,7 @@ export function GiftListHeading({ event }: { event: EventDetail }) {
           </Text>
         )}
       </View>
-      {event.isEditable && <Chip {...addAction} />}
+      {event.isEditable && <Chip {...addAction} label={t('gifts.addShort')} />}
     </View>
   );
 }

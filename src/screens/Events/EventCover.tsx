@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import type { EventSummary, Photo } from '../../api';
+import type { EventSummary } from '../../api';
 import { Icon, type IconName } from '../../components';
 import { OCCASION_ICONS } from '../../components/Event';
 import { createStyles, durations, radii } from '../../libs/theme';
@@ -17,28 +17,32 @@ export function EventCover({ event, isDimmed }: { event: EventSummary; isDimmed:
   return (
     <View style={[styles.cover, isDimmed && styles.dimmedCover]}>
       <View style={styles.largeColumn}>
-        <CoverTile photo={firstPhoto} icon={OCCASION_ICONS[event.occasion]} iconSize={64} />
+        <CoverTile
+          photoUrl={firstPhoto?.detailUrl}
+          icon={OCCASION_ICONS[event.occasion]}
+          iconSize={64}
+        />
       </View>
       <View style={styles.smallColumn}>
-        <CoverTile photo={secondPhoto} icon="gift-outline" iconSize={28} />
-        <CoverTile photo={thirdPhoto} icon="sparkles-outline" iconSize={28} />
+        <CoverTile photoUrl={secondPhoto?.gridUrl} icon="gift-outline" iconSize={28} />
+        <CoverTile photoUrl={thirdPhoto?.gridUrl} icon="sparkles-outline" iconSize={28} />
       </View>
     </View>
   );
 }
 
-type CoverTileProps = { photo: Photo | undefined; icon: IconName; iconSize: number };
+type CoverTileProps = { photoUrl: string | undefined; icon: IconName; iconSize: number };
 
 /** Always crops, unlike the `Photo` component: margins around a photo would break up the collage. */
-function CoverTile({ photo, icon, iconSize }: CoverTileProps) {
+function CoverTile({ photoUrl, icon, iconSize }: CoverTileProps) {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
       <Icon name={icon} size={iconSize} color="accent" />
-      {photo && (
+      {photoUrl && (
         <Image
-          source={photo.gridUrl}
-          recyclingKey={photo.gridUrl}
+          source={photoUrl}
+          recyclingKey={photoUrl}
           contentFit="cover"
           transition={durations.exit}
           accessibilityLabel=""

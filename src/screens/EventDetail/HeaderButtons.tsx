@@ -6,8 +6,7 @@ import { useDeleteEvent } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useConfirmation } from './useConfirmation';
 
-/** The header's Edit and Delete buttons. */
-export function EventMenu({ event }: { event: EventDetail }) {
+export function HeaderButtons({ event }: { event: EventDetail }) {
   const { t } = useTranslation(['events', 'common']);
   const navigation = useNavigation();
   const showToast = useShowToast();
