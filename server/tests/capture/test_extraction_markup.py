@@ -209,3 +209,10 @@ def test_a_product_group_gives_the_selected_variant_its_name_and_photo():
 
     assert (product.title, product.price) == ("Blue mug, large", 59)
     assert product.image_url == "https://shop.example/large.jpg"
+
+
+def test_json_ld_that_was_escaped_as_html_is_read():
+    head = build_product_json_ld(build_offer(49))
+    opening_tag, _, source = head.partition(">")
+
+    assert extract_page(head=f"{opening_tag}>" + source.replace('"', "&quot;")).price == 49

@@ -161,3 +161,12 @@ def test_amazon_page_without_an_offer_has_no_price(content, expected_in_stock):
     product = extract_product(build_amazon_page(content), AMAZON_URL)
 
     assert (product.price, product.in_stock) == (None, expected_in_stock)
+
+
+def test_amazon_availability_text_marks_the_product_sold_out():
+    html = (
+        '<span id="productTitle">Blue mug</span><div id="availability">'
+        "Currently unavailable. We don't know when this item will be back in stock.</div>"
+    )
+
+    assert extract_product(html, "https://www.amazon.com/dp/B000000001").in_stock is False

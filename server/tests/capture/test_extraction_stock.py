@@ -1,6 +1,11 @@
 import pytest
 
-from tests.capture.extraction_pages import build_offer, build_product_json_ld, extract_page
+from tests.capture.extraction_pages import (
+    build_json_ld,
+    build_offer,
+    build_product_json_ld,
+    extract_page,
+)
 
 BUY_BUTTON = "<button>Add to cart</button>"
 
@@ -35,7 +40,17 @@ def test_markup_decides_unless_the_button_contradicts_it(availability, content, 
         (f"<label>XL <span>Sold out</span></label>{BUY_BUTTON}", True),
         (f"<p>Not available in stores</p>{BUY_BUTTON}", True),
         (f"<p>Sold out</p>{BUY_BUTTON}", None),
+        (f'<span class="badge price__badge-sold-out">Sold out</span>{BUY_BUTTON}', True),
+        ('<span class="badge">Sold out</span>', False),
+        ('<input type="submit" value="Add to Cart">', True),
+        ("<p>Наявність: Немає в наявності</p>", False),
     ],
 )
 def test_visible_text_decides_without_markup(content, expected_in_stock):
     assert extract_page(f"<p>49 zł</p>{content}").in_stock is expected_in_stock
+
+
+def test_capitalized_wix_properties_give_the_stock_state():
+    head = build_json_ld({"@type": "Product", "Offers": build_offer(49, Availability="OutOfStock")})
+
+    assert extract_page(head=head).in_stock is False

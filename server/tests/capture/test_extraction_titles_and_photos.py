@@ -68,3 +68,9 @@ def test_the_shown_photo_is_used_without_markup(content):
     product = extract_page(content, head='<base href="https://cdn.example/photos/">')
 
     assert product.image_url == "https://cdn.example/photos/mug.jpg"
+
+
+def test_a_store_name_that_spells_the_domain_is_removed_from_the_title():
+    product = extract_product("<title>Blue mug - Sklep ABC</title>", "https://sklep-abc.pl/mug")
+
+    assert product.title == "Blue mug"

@@ -50,6 +50,7 @@ def test_a_fraction_in_its_own_element_is_joined(content):
         '<p><span class="oldPrice">59</span><span class="newPrice">35 zł</span></p>',
         '<p><span class="x1">59 zł</span><span class="x2">35 zł</span></p>',
         "<p>Was $59, now $35</p>",
+        '<p class="price"><del>59 lei</del><span>Prețul inițial: 59 lei.</span><b>35 lei</b></p>',
         "<p>3,50 zł x 10 rat</p><p>35 zł</p>",
         "<p>70 zł/kg</p><p>35 zł</p>",
         "<p>28,46 zł netto 35 zł brutto</p>",
@@ -143,6 +144,8 @@ def test_the_shown_symbol_corrects_a_default_currency_in_markup():
         ("<del>729 zł</del>", 729),
         ('<span class="text-sm line-through">729 zł</span>', 729),
         ("<p>Cena regularna: 729 zł</p>", 729),
+        ("<b>brutto</b><b>/</b><b>1</b><b>para</b><p>Cena regularna: <del>729 zł</del></p>", 729),
+        ('<span data-qaid="old_price">729 zł</span>', 729),
         ("<p><span>729 zł</span><span>-11%</span></p>", 729),
         ("<p><span>729 zł</span><span>-30%</span></p>", None),
         ("<p>Cena regularna: 649 zł</p>", None),
@@ -164,6 +167,7 @@ def test_a_prior_price_is_never_the_30_day_low(content, expected_prior_price):
         "Najniższa cena produktu w okresie 30 dni przed wprowadzeniem obniżki: <b>669 zł</b>",
         "Najniższa cena: 669 zł",
         "Najniższa cena z ostatnich 30 dni: 669,00",
+        "Najniższa cena z ostatnich 30 dni: 669,-",
         "669,00 zł - najniższa cena z 30 dni przed obniżką",
         "30-Tage-Bestpreis: 669 zł",
         "Letzter niedrigster Preis: 669 zł",
@@ -199,3 +203,17 @@ def test_a_lowest_price_badge_does_not_claim_the_price():
     product = extract_page(f"<span>Lowest price in 30 days</span>{PRICE}")
 
     assert (product.price, product.lowest30) == (649, None)
+
+
+@pytest.mark.parametrize(
+    ("statement", "expected_prior_price"),
+    [
+        ("Najniższa cena z 30 dni przed obniżką: <s>669 zł</s>", 669),
+        ("Najniższa cena z 30 dni przed obniżką: 599 zł", None),
+        ("Najniższa cena z 30 dni przed obniżką: 669 zł <del>729 zł</del>", 729),
+    ],
+)
+def test_a_higher_price_before_the_reduction_is_the_fallback_prior_price(
+    statement, expected_prior_price
+):
+    assert extract_page(f"{PRICE}<p>{statement}</p>").prior_price == expected_prior_price

@@ -10,6 +10,7 @@ from wishfall.capture.extraction.visible.cards import CardDetector
 from wishfall.capture.extraction.visible.prices import find_main_price, read_visible_prices
 from wishfall.capture.extraction.visible.region import Region
 from wishfall.capture.extraction.visible.text_flow import read_text_flow
+from wishfall.capture.extraction.visible.wordings import SOLD_OUT_STATEMENT
 
 # The current layout's blocks first, then those of the mobile, book and older layouts.
 _PRICE_BLOCK_IDS = (
@@ -33,7 +34,7 @@ def read_amazon_product(page: Page) -> ExtractedProduct | None:
     title = _find_first(page, "productTitle", "ebooksProductTitle", "title")
     if title is None or "amazon" not in page.host.split("."):
         return None
-    is_unavailable = page.find_by_id("outOfStock") is not None
+    is_unavailable = _is_unavailable(page)
     pricing = Pricing() if is_unavailable else _read_pricing(page)
     return ExtractedProduct(
         title=truncate_title(get_text(title)),
@@ -44,6 +45,14 @@ def read_amazon_product(page: Page) -> ExtractedProduct | None:
         prior_price=pricing.prior_price,
         lowest30=pricing.lowest30,
         site_name="Amazon",
+    )
+
+
+def _is_unavailable(page: Page) -> bool:
+    availability = page.find_by_id("availability")
+    statement = "" if availability is None else get_text(availability).partition(".")[0].lower()
+    return page.find_by_id("outOfStock") is not None or bool(
+        SOLD_OUT_STATEMENT.fullmatch(statement)
     )
 
 

@@ -12,7 +12,10 @@ Element: TypeAlias = etree._Element
 
 SUBHEADING_TAGS = frozenset({"h2", "h3", "h4"})
 
-_NAMING_ATTRIBUTES = ("class", "id", "itemprop", "data-testid", "data-test", "data-price-type")
+_NAMING_ATTRIBUTES = (
+    *("class", "id", "itemprop", "data-price-type"),
+    *("data-testid", "data-test", "data-qaid", "data-hook"),
+)
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
 _HIDDEN_STYLE = re.compile(r"display\s*:\s*none|visibility\s*:\s*hidden", re.IGNORECASE)
 _HIDDEN_CLASSES = frozenset(

@@ -1,7 +1,7 @@
 """Reconciles the prices in a page's markup with the prices that it shows."""
 
 from dataclasses import dataclass
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
 from wishfall.capture.currencies import get_currencies
 from wishfall.capture.extraction.models import Offer
@@ -11,18 +11,18 @@ from wishfall.capture.extraction.visible.lowest_price import find_lowest30
 from wishfall.capture.extraction.visible.models import PriceRole, VisiblePrice
 from wishfall.capture.extraction.visible.prices import (
     MIN_REDUCED_SHARE,
-    are_paired,
     find_main_price,
 )
+from wishfall.money import round_price
 
-_CENT = Decimal("0.01")
-_MAX_PRICE = Decimal(10) ** 10
 # Markup in minor units, and markup whose thousands separator reads as a decimal point.
 _SCALE_ERRORS = (Decimal("0.01"), Decimal(1000))
 # A shown price this close to an unshown markup price differs by a reduction or by tax.
 _MIN_CORRECTION_RATIO = Decimal("0.5")
 _MAX_CORRECTION_RATIO = Decimal("1.3")
 _MAX_CORRECTION_DISTANCE = 20
+# In text nodes. A unit, a tax note and the 30-day price can stand between the two prices.
+_MAX_PRIOR_DISTANCE = 12
 _MISLEADING_ROLES = frozenset({PriceRole.PRIOR, PriceRole.NET, PriceRole.CONDITIONAL})
 
 
@@ -37,20 +37,20 @@ class Pricing:
 def choose_pricing(
     selection: OfferSelection, visible_prices: list[VisiblePrice], page: Page
 ) -> Pricing:
-    price = _round_amount(_choose_amount(selection, visible_prices))
+    price = round_price(_choose_amount(selection, visible_prices))
     if price is None:
         return Pricing()
     shown_prices = [
         entry for entry in visible_prices if entry.amount == price and entry.role.is_payable
     ]
     offers = selection.offers
-    matching_offers = [offer for offer in offers if _round_amount(offer.price) == price]
+    matching_offers = [offer for offer in offers if round_price(offer.price) == price]
     describes_price = bool(shown_prices) or not selection.is_variant
     return Pricing(
         price=price,
         currency=_choose_currency([*matching_offers, *offers], shown_prices, visible_prices, page),
         prior_price=_choose_prior_price(price, matching_offers, shown_prices, visible_prices),
-        lowest30=_round_amount(find_lowest30(visible_prices, price)) if describes_price else None,
+        lowest30=round_price(find_lowest30(visible_prices, price)) if describes_price else None,
     )
 
 
@@ -62,7 +62,7 @@ def _choose_amount(selection: OfferSelection, visible_prices: list[VisiblePrice]
         return main_price.amount if main_price else None
     if main_price is None:
         return amounts[0]
-    rounded_amounts = set(map(_round_amount, amounts))
+    rounded_amounts = set(map(round_price, amounts))
     for entry in [main_price, *visible_prices]:
         if entry.role.is_payable and entry.amount in rounded_amounts:
             return entry.amount
@@ -79,7 +79,7 @@ def _is_corrected_by(
     if any(amount * scale == main_price.amount for scale in _SCALE_ERRORS):
         return True
     ratio = main_price.amount / amount
-    if roles := {entry.role for entry in visible_prices if entry.amount == _round_amount(amount)}:
+    if roles := {entry.role for entry in visible_prices if entry.amount == round_price(amount)}:
         return not roles.isdisjoint(_MISLEADING_ROLES) and ratio >= MIN_REDUCED_SHARE
     return (
         main_price.role is PriceRole.CURRENT
@@ -111,17 +111,16 @@ def _choose_prior_price(
     shown_prices: list[VisiblePrice],
     visible_prices: list[VisiblePrice],
 ) -> Decimal | None:
+    """The Omnibus Directive's "lowest price before the reduction" is a prior price too."""
     visible_amounts = [
         entry.amount
+        for role in (PriceRole.PRIOR, PriceRole.LOWEST_BEFORE_REDUCTION)
         for entry in visible_prices
-        if entry.role is PriceRole.PRIOR and any(are_paired(entry, shown) for shown in shown_prices)
+        if entry.role is role
+        and any(
+            abs(entry.distance - shown.distance) <= _MAX_PRIOR_DISTANCE for shown in shown_prices
+        )
     ]
     markup_amounts = [offer.prior_price for offer in matching_offers]
-    amounts = map(_round_amount, [*markup_amounts, *visible_amounts])
+    amounts = map(round_price, [*markup_amounts, *visible_amounts])
     return next((amount for amount in amounts if amount and amount > price), None)
-
-
-def _round_amount(amount: Decimal | None) -> Decimal | None:
-    if amount is None or not _CENT <= amount < _MAX_PRICE:
-        return None
-    return amount.quantize(_CENT, ROUND_HALF_UP)

@@ -2,6 +2,7 @@
 
 import html
 import re
+import unicodedata
 
 _UNSTORABLE_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\xad\u200b\ud800-\udfff\ufeff]")
 _INLINE_TAG = re.compile(r"</?(?:b|br|em|i|p|span|strong|sub|sup)\b[^<>]*>", re.IGNORECASE)
@@ -12,7 +13,8 @@ _MAX_COMPARED_LENGTH = 500
 
 
 def normalize_text(text: str) -> str:
-    return " ".join(_UNSTORABLE_CHARACTER.sub("", text).split())
+    composed_text = unicodedata.normalize("NFC", _UNSTORABLE_CHARACTER.sub("", text))
+    return " ".join(composed_text.split())
 
 
 def decode_markup_text(text: str) -> str:

@@ -94,7 +94,12 @@ def _agrees_with_preview(heading_text: str, page: Page) -> bool:
 
 def _is_site_name(text: str, page: Page) -> bool:
     names = (read_site_name(page) or "", page.host, page.host.partition(".")[0])
-    return text.casefold() in (name.casefold() for name in names)
+    return _remove_separators(text) in map(_remove_separators, filter(None, names))
+
+
+def _remove_separators(name: str) -> str:
+    """The store "Sklep ABC" is at `sklep-abc.pl` or `sklepabc.pl`."""
+    return "".join(filter(str.isalnum, name.casefold()))
 
 
 def _remove_site_suffix(title: str, page: Page) -> str:

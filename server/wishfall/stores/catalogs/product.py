@@ -1,29 +1,24 @@
 """The one type that every catalog format is read into."""
 
-import html
 import re
-import unicodedata
 from dataclasses import dataclass
 from datetime import datetime
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from typing import Self
 from urllib.parse import urljoin
 
+from wishfall.capture.extraction.text import decode_markup_text
 from wishfall.capture.prices import parse_amount, parse_currency
 from wishfall.capture.urls import normalize_url
 from wishfall.items.models import MAX_TITLE_LENGTH
+from wishfall.money import round_price
 from wishfall.stores.catalogs.errors import CatalogError, InvalidRowError
 from wishfall.stores.models import CatalogFormat, Store
-from wishfall.tables import MAX_PRICE
 
-_CENT = Decimal("0.01")
 _PLAIN_DECIMAL = re.compile(r"[0-9]{1,15}(?:\.[0-9]+)?")
 _AMBIGUOUS_AMOUNT = re.compile(r"\D*[1-9]\d{0,2},\d{3}\D*")
 _NEGATIVE_AMOUNT = re.compile(r"\D*[-−]\s*\d")
 _CURRENCY_SUFFIX = re.compile(r"\s*[A-Z]{3}$")
-# `html.unescape` alone also decodes a name without a semicolon, as in "pen&notebook".
-_HTML_ENTITY = re.compile(r"&#?\w{1,32};")
-_UNSTORABLE_CHARACTER = re.compile(r"[\x00-\x1f\ud800-\udfff]")
 
 
 @dataclass(frozen=True)
@@ -69,9 +64,9 @@ def build_product(
 ) -> CatalogProduct:
     """Validate and normalize one row's values, raising `InvalidRowError` for an unusable row."""
     product_url = _resolve_url(url, source)
-    clean_title = _clean_title(title or "")
-    valid_price = _round_price(price)
-    valid_prior_price = _round_price(prior_price)
+    clean_title = decode_markup_text(title or "")[:MAX_TITLE_LENGTH]
+    valid_price = round_price(price)
+    valid_prior_price = round_price(prior_price)
     currency_code = parse_currency(currency) if currency else source.currency
     if product_url is None:
         raise InvalidRowError("URL is missing or invalid")
@@ -111,15 +106,3 @@ def _resolve_url(url: str | None, source: CatalogSource) -> str | None:
         return normalize_url(urljoin(source.url, url) if url.startswith("/") else url)
     except ValueError:
         return None
-
-
-def _clean_title(title: str) -> str:
-    text = _HTML_ENTITY.sub(lambda entity: html.unescape(entity[0]), title)
-    text = _UNSTORABLE_CHARACTER.sub(" ", unicodedata.normalize("NFC", text))
-    return " ".join(text.split())[:MAX_TITLE_LENGTH]
-
-
-def _round_price(price: Decimal | None) -> Decimal | None:
-    if price is None or not _CENT <= price <= MAX_PRICE:
-        return None
-    return price.quantize(_CENT, ROUND_HALF_UP)

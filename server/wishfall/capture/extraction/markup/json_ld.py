@@ -1,5 +1,6 @@
 """Collects the schema.org nodes of a page's JSON-LD scripts."""
 
+import html
 import re
 
 from wishfall.capture.extraction.markup.json_values import (
@@ -40,11 +41,14 @@ def read_json_ld_nodes(page: Page) -> list[JsonObject]:
 
 
 def _decode_script(source: str) -> object:
-    """Decode a script, tolerating the two syntax errors that hand-written templates produce."""
+    """Decode a script, tolerating the syntax errors that hand-written templates produce."""
     if document := decode_json_after(_JSON_START, source):
         return document
     source = _TRAILING_COMMA.sub("", source).strip()
     if document := decode_json(source):
+        return document
+    # A template engine escaped the whole script as HTML.
+    if document := decode_json(html.unescape(source)):
         return document
     # An unescaped quote in a name or description leaves the offers intact.
     if len(_PRODUCT_TYPE.findall(source)) == 1:

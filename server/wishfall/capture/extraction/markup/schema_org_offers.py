@@ -44,6 +44,7 @@ def parse_availability(text: str | None) -> bool | None:
 def read_offers(product: JsonObject, page: Page) -> list[Offer]:
     """Return the product's offers. An offer inherits what it omits from the nodes around it."""
     nodes = []
+    # Wix capitalizes `Offers` and `Availability`.
     for node in as_objects(product.get("offers") or product.get("Offers")) or [product]:
         nested_nodes = [nested for nested in as_objects(node.get("offers")) if _read_price(nested)]
         nodes += [product | node | nested for nested in nested_nodes or [node]]
@@ -67,7 +68,7 @@ def _read_offer(node: JsonObject, page: Page) -> Offer:
     return Offer(
         price=_read_price(node),
         currency=next(filter(None, currencies), None),
-        in_stock=parse_availability(as_text(node.get("availability"))),
+        in_stock=parse_availability(as_text(node.get("availability") or node.get("Availability"))),
         prior_price=_read_prior_price(node),
         url=page.resolve_url(as_text(node.get("url"))),
         identifiers=tuple(filter(None, (as_text(node.get(key)) for key in _IDENTIFIER_KEYS))),

@@ -77,17 +77,14 @@ def find_main_price(prices: list[VisiblePrice]) -> VisiblePrice | None:
     return others[0] if others and _is_reduction(first, others[0]) else first
 
 
-def are_paired(first: VisiblePrice, second: VisiblePrice) -> bool:
-    return abs(first.distance - second.distance) <= _MAX_PAIR_DISTANCE
-
-
 def _is_money(match: PriceMatch, segment: Segment) -> bool:
     """Without a symbol, a number needs a lowest-price label or an element named as a price."""
     if not match.amount:
         return False
     if match.symbol:
         return True
-    if match.end == segment.end and ":" in segment.text:
+    is_at_end = not segment.text[match.end - segment.start :].strip(".,-–")
+    if is_at_end and ":" in segment.text:
         return bool(wordings.LOWEST_PRICE_LABEL.search(segment.text))
     return bool(_BARE_AMOUNT.fullmatch(segment.text)) and _is_named_price(segment, depth=2)
 
@@ -106,7 +103,7 @@ def _is_reduction(price: VisiblePrice, other: VisiblePrice) -> bool:
     return (
         other.role.is_payable
         and len({price.symbol, other.symbol} - {None}) <= 1
-        and are_paired(price, other)
+        and abs(price.distance - other.distance) <= _MAX_PAIR_DISTANCE
         and price.amount * MIN_REDUCED_SHARE <= other.amount < price.amount
     )
 
@@ -114,9 +111,13 @@ def _is_reduction(price: VisiblePrice, other: VisiblePrice) -> bool:
 def _is_prior_price(
     price: VisiblePrice, prices: list[VisiblePrice], percentages: list[int]
 ) -> bool:
-    """A lower amount must stand beside it, explained by a "regular" label or a discount badge."""
+    """A lower amount must stand beside it, explained by a label, a strikethrough or a badge."""
     reduced_amounts = [other.amount for other in prices if _is_reduction(price, other)]
-    if price.role is PriceRole.REGULAR:
+    # Themes repeat a crossed-out amount as plain text for screen readers.
+    repeats_prior_price = price.role is PriceRole.CURRENT and any(
+        other.role is PriceRole.PRIOR and other.amount == price.amount for other in prices
+    )
+    if price.role is PriceRole.REGULAR or repeats_prior_price:
         return bool(reduced_amounts)
     return price.role is PriceRole.CURRENT and any(
         abs(100 * (1 - amount / price.amount) - percentage) < 1

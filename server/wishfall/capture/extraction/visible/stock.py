@@ -35,8 +35,12 @@ def read_stock_signals(region: Region) -> StockSignals:
 
     segments = region.flow.segments[region.heading_index :]
     near_segments = segments[:_MAX_STATEMENT_DISTANCE]
+    has_buy_button = has_statement(segments, _is_enabled_buy_button)
+    if has_buy_button:
+        # Shopify themes always render a "Sold out" badge, and hide it with a stylesheet.
+        near_segments = [segment for segment in near_segments if not _is_badge(segment)]
     return StockSignals(
-        has_buy_button=has_statement(segments, _is_enabled_buy_button),
+        has_buy_button=has_buy_button,
         has_sold_out_button=has_statement(near_segments, _is_sold_out_button),
         states_in_stock=has_statement(near_segments, _is_in_stock_statement),
         states_sold_out=has_statement(near_segments, _is_sold_out_statement),
@@ -78,9 +82,13 @@ def _is_sold_out_statement(segment: Segment) -> bool:
     )
 
 
+def _is_badge(segment: Segment) -> bool:
+    return "badge" in segment.element.get("class", "")
+
+
 def _is_control(element: Element) -> bool:
     classes = element.get("class", "")
-    return element.tag in ("button", "a") or "btn" in classes or "button" in classes
+    return element.tag in ("button", "a", "input") or "btn" in classes or "button" in classes
 
 
 def _is_disabled(element: Element) -> bool:

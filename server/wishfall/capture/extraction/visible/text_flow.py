@@ -98,6 +98,8 @@ def _iterate_text_nodes(
                     yield element.getparent(), element.tail
             elif element.tag in _NON_TEXT_TAGS or is_hidden(element) or is_excluded(element):
                 walker.skip_subtree()
+            elif element.tag == "input" and element.get("type") in ("submit", "button"):
+                yield element, element.get("value")
             else:
                 yield element, element.text
 

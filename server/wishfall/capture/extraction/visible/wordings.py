@@ -29,8 +29,8 @@ BEFORE_REDUCTION = _compile_phrases(r"przed\s+(?:\w+\s+)?(?:obniżk|promocj)|let
 REGULAR_PRICE_LABEL = _compile_phrases(
     r"was\b|(?:regular|list|original|previous|old) price|compare at|originally|reg\.",
     r"cena (?:regularna|przed|początkowa|pierwotna)|(?:poprzednia|stara|pierwotna) cena|było",
-    r"(?:стара|звичайна|попередня) ціна|старая цена",
-    r"statt\b|vorher|ursprünglich|(?:alter|normaler|regulärer) preis",
+    r"(?:стара|звичайна|попередня|оригінальна) ціна|старая цена",
+    r"statt\b|vorher|ursprünglich|(?:alter|normaler|regulärer) preis|normalpreis",
     r"běžná cena|bežná cena|původní cena|prix habituel|precio habitual|antes\b",
 )
 NET_PRICE_LABEL = _compile_phrases(
@@ -84,7 +84,8 @@ _SOLD_OUT_PHRASES = (
 _SOLD_OUT_QUALIFIERS = (
     r"this|item|product|is|currently|temporarily|online|availability|sorry"
     r"|ten|produkt|towar|jest|obecnie|chwilowo|tymczasowo|aktualnie|dostępność"
-    r"|товар[уа]?|наразі|тимчасово|dieser|artikel|ist|derzeit|leider|aktuell|momentan"
+    r"|товар[уа]?|наразі|тимчасово|наявність|наличие"
+    r"|dieser|artikel|ist|derzeit|leider|aktuell|momentan|verfügbarkeit"
 )
 # Matches a whole text node, so that "not available in stores" and FAQ sentences do not count.
 SOLD_OUT_STATEMENT = re.compile(
