@@ -1,5 +1,6 @@
 import type { PriceChange } from '../src/api';
-import { buildSeries, DAY_MS, type PriceSeries } from '../src/screens/ItemDetail/chart/priceSeries';
+import { DAY_MS } from '../src/libs/utils/dates';
+import { buildSeries, type PriceSeries } from '../src/screens/ItemDetail/chart/priceSeries';
 
 /** `day` counts from the epoch. */
 export function createChange(day: number, price: number | null, inStock = true): PriceChange {

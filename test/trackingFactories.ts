@@ -1,5 +1,5 @@
 import type { InboxAlert, PriceChange, PriceHistory } from '../src/api';
-import { DAY_MS } from '../src/screens/ItemDetail/chart/priceSeries';
+import { DAY_MS } from '../src/libs/utils/dates';
 import { createId } from './factories';
 
 export function getTimestampDaysAgo(dayCount: number): string {

@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
-  leading: { flexGrow: 1, flexShrink: 1000, minWidth: sizes.touchTarget },
+  // The factor is this large because a title that shrinks by a fraction of a pixel is truncated.
+  leading: { flexGrow: 1, flexShrink: 100_000, minWidth: sizes.touchTarget },
   logo: { paddingLeft: spacing.sm },
   title: { flexShrink: 1 },
   trailing: { flexGrow: 1, alignItems: 'flex-end' },

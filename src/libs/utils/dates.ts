@@ -3,7 +3,7 @@ import type { Language } from '../../locales/languages';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 // British English gives the day-first dates and the 24-hour clock that the other languages use.
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', uk: 'uk', pl: 'pl', de: 'de' };

@@ -1,6 +1,7 @@
 import { buildTestSeries, createChange } from '../../../../test/priceSeries';
+import { DAY_MS } from '../../../libs/utils/dates';
 import { computeChartGeometry, getCenteredLeft, isSavedLabelAbove } from './chartGeometry';
-import { clipSeries, DAY_MS } from './priceSeries';
+import { clipSeries } from './priceSeries';
 
 const PLOT = { left: 0, right: 100, top: 0, bottom: 100 };
 const changes = [createChange(0, 100), createChange(10, 90), createChange(80, 80)];

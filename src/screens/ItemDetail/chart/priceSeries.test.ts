@@ -1,4 +1,5 @@
-import { buildSeries, clipSeries, DAY_MS, findStepAt } from './priceSeries';
+import { DAY_MS } from '../../../libs/utils/dates';
+import { buildSeries, clipSeries, findStepAt } from './priceSeries';
 import { buildTestSeries, createChange } from '../../../../test/priceSeries';
 
 describe('buildSeries', () => {

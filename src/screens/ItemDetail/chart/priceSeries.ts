@@ -1,6 +1,5 @@
 import type { PriceChange, PriceHistory } from '../../../api';
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../../libs/utils/dates';
 
 export const CHART_RANGES = ['month', 'quarter', 'all'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];

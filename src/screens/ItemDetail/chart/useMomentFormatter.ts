@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { countCalendarDays, formatDate, formatTime } from '../../../libs/utils/dates';
+import { countCalendarDays, DAY_MS, formatDate, formatTime } from '../../../libs/utils/dates';
 import { useLanguage } from '../../../locales';
-import { DAY_MS } from './priceSeries';
 
 const MAX_DURATION_WITH_TIME_MS = 2 * DAY_MS;
 const MAX_DURATION_WITHOUT_YEAR_MS = 300 * DAY_MS;
