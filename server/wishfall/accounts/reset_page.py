@@ -21,7 +21,9 @@ def render_reset_page(
     template_name: str, locale: Locale, status_code: int = 200, **values: object
 ) -> HTMLResponse:
     lengths = {"min_length": MIN_PASSWORD_LENGTH, "max_length": MAX_PASSWORD_LENGTH}
-    translate = partial(messages.translate, locale, **lengths)
+    translate = partial(
+        messages.translate, locale, min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH
+    )
     return render_page(
         f"accounts/{template_name}",
         {"translate": translate, **lengths, **values},
