@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GiftCandidate } from '../../api';
 import { Icon, Photo, Text, Touchable } from '../../components';
+import { gridStyles } from '../../components/PhotoGrid';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { createStyles, radii, shadows, spacing } from '../../libs/theme';
 import { joinMetadata } from '../../libs/utils/text';
-import { gridStyles } from '../Wishlist/gridLayout';
 
 const CHECKBOX_SIZE = 28;
 

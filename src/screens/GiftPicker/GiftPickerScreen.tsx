@@ -11,14 +11,13 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import { COLUMN_COUNT, GridSkeleton, gridStyles } from '../../components/PhotoGrid';
 import { useDebouncedValue } from '../../libs/hooks/useDebouncedValue';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useAddGifts, useGiftCandidates } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { spacing } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/routes';
-import { COLUMN_COUNT, gridStyles } from '../Wishlist/gridLayout';
-import { WishlistSkeleton } from '../Wishlist/WishlistSkeleton';
 import { CandidateCard } from './CandidateCard';
 
 const SEARCH_DELAY_MS = 250;
@@ -75,7 +74,7 @@ export function GiftPickerScreen({ navigation, route }: ScreenProps<'GiftPicker'
   return (
     <Screen header={header} footer={footer}>
       <SearchField value={searchText} onChangeText={setSearchText} style={styles.search} />
-      <QueryView query={candidatesQuery} skeleton={<WishlistSkeleton />}>
+      <QueryView query={candidatesQuery} skeleton={<GridSkeleton />}>
         {candidates => (
           <PagedList
             query={candidatesQuery}

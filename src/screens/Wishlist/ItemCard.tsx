@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ItemSummary } from '../../api';
 import { Badge, Photo, Price, Text, Touchable } from '../../components';
+import { gridStyles } from '../../components/PhotoGrid';
 import { useFormatters } from '../../libs/hooks/useFormatters';
-import { gridStyles } from './gridLayout';
 
 export function ItemCard({ item }: { item: ItemSummary }) {
   const { t } = useTranslation('wishlist');

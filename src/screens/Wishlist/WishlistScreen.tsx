@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ItemSummary } from '../../api';
 import { FloatingAddButton, PagedList, QueryView, Screen } from '../../components';
+import { COLUMN_COUNT, GridSkeleton, gridStyles } from '../../components/PhotoGrid';
 import { useAccount } from '../../libs/hooks/useAccount';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useItemCounts, useItems } from '../../libs/hooks/useItems';
 import { sizes } from '../../libs/theme';
 import { TabHeader } from '../../navigation/TabHeader';
-import { COLUMN_COUNT, gridStyles } from './gridLayout';
 import { ItemCard } from './ItemCard';
 import { useOpenAddItem } from './useOpenAddItem';
 import { useWishlistFilters, type WishlistScreenProps } from './useWishlistFilters';
 import { WishlistEmptyState } from './WishlistEmptyState';
-import { WishlistSkeleton } from './WishlistSkeleton';
 import { WishlistSummary } from './WishlistSummary';
 import { WishlistToolbar } from './WishlistToolbar';
 
@@ -59,7 +58,7 @@ export function WishlistScreen(screenProps: WishlistScreenProps) {
     >
       {!hasNoItems && <WishlistToolbar filters={filters} />}
       {account && <WishlistSummary account={account} cheaperCount={cheaperCount} />}
-      <QueryView query={itemsQuery} skeleton={<WishlistSkeleton />}>
+      <QueryView query={itemsQuery} skeleton={<GridSkeleton />}>
         {items => (
           <PagedList
             ref={gridRef}
@@ -72,7 +71,7 @@ export function WishlistScreen(screenProps: WishlistScreenProps) {
             contentContainerStyle={items.length > 0 ? styles.grid : styles.emptyGrid}
             ListEmptyComponent={
               itemsQuery.isPlaceholderData ? (
-                <WishlistSkeleton />
+                <GridSkeleton />
               ) : (
                 <WishlistEmptyState filters={filters} onPasteLink={openAddItemFromClipboard} />
               )

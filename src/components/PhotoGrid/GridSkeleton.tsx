@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '../../components';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { COLUMN_COUNT, gridStyles } from './gridLayout';
 
 const CELL_COUNT = 6;
 
-export function WishlistSkeleton() {
+export function GridSkeleton() {
   return (
     <SkeletonGroup style={[gridStyles.grid, styles.skeleton]}>
       {Array.from({ length: CELL_COUNT }, (_, index) => (

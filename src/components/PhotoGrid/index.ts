@@ -1,0 +1,2 @@
+export { COLUMN_COUNT, gridStyles } from './gridLayout';
+export { GridSkeleton } from './GridSkeleton';
