@@ -50,6 +50,11 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
+def list_photo_files(settings):
+    return lambda: sorted(settings.media_directory.rglob("*.jpg"))
+
+
+@pytest.fixture
 def store_server():
     return FakeStoreServer()
 

@@ -7,10 +7,12 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
-from wishfall.errors import ApiError, InvalidRequestError, ServiceUnavailableError
+from wishfall.errors import ApiError, ConflictError, InvalidRequestError, ServiceUnavailableError
 from wishfall.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -55,6 +57,13 @@ async def handle_database_outage(request: Request, error: exc.SQLAlchemyError) -
     return await handle_api_error(request, ServiceUnavailableError("The database is unavailable."))
 
 
+async def handle_concurrent_deletion(request: Request, error: exc.SQLAlchemyError) -> JSONResponse:
+    """Another request deleted a row, such as the account, that this one updates or refers to."""
+    if isinstance(error, exc.IntegrityError) and not isinstance(error.orig, ForeignKeyViolation):
+        raise error
+    return await handle_api_error(request, ConflictError("A record was deleted concurrently."))
+
+
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     return build_error_response(500, "internal_error", "The server failed to handle the request.")
 
@@ -65,4 +74,6 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(exc.OperationalError)(handle_database_outage)
     app.exception_handler(exc.TimeoutError)(handle_database_outage)
+    app.exception_handler(exc.IntegrityError)(handle_concurrent_deletion)
+    app.exception_handler(StaleDataError)(handle_concurrent_deletion)
     app.exception_handler(Exception)(handle_unexpected_error)

@@ -1,7 +1,10 @@
 """Random bearer tokens, which the database holds only as hashes."""
 
 import hashlib
+import hmac
 import secrets
+
+from pydantic import SecretStr
 
 
 def generate_token() -> str:
@@ -11,3 +14,9 @@ def generate_token() -> str:
 def hash_token(token: str) -> str:
     """A token has too much entropy to guess, so it needs neither a salt nor a slow hash."""
     return hashlib.sha256(token.encode()).hexdigest()
+
+
+def sign_token(secret_key: SecretStr, purpose: str, token: str) -> str:
+    """`purpose` keeps a signature made for one use from being valid for another."""
+    key = secret_key.get_secret_value().encode()
+    return hmac.digest(key, f"{purpose}:{token}".encode(), "sha256").hex()

@@ -40,6 +40,21 @@ async def test_a_renewal_is_found_at_expiry(owner, google_play, run_job_at, sess
     assert owner.user.pro_expires_at == renewed_until
 
 
+async def test_a_late_renewal_is_found_within_the_retry_interval(
+    owner, google_play, run_job_at, session
+):
+    token = google_play.set_subscription(expires_at=get_time_after(hours=2))
+    await submit_receipt(owner, "google", token)
+    await run_job_at(get_time_after(hours=2, minutes=1))
+    renewed_until = get_time_after(days=30)
+    google_play.set_subscription(expires_at=renewed_until)
+
+    await run_job_at(get_time_after(hours=2, minutes=17))
+
+    await session.refresh(owner.user)
+    assert owner.user.pro_expires_at == renewed_until
+
+
 async def test_a_recovered_payment_restores_pro(owner, google_play, run_job_at):
     await submit_receipt(owner, "google", google_play.set_subscription(state="ON_HOLD"))
     google_play.set_subscription(state="ACTIVE")

@@ -52,6 +52,8 @@ def test_find_url_returns_none_without_a_web_link(text):
         ("https://shop.example/m?variant=2&utm_source=x", "https://shop.example/m?variant=2"),
         ("https://shop.example/m?FBCLID=1&gclid=2&srsltid=3", "https://shop.example/m"),
         ("https://shop.example/m?ref=7&sid=a+b&flag", "https://shop.example/m?ref=7&sid=a+b&flag"),
+        ("https://shop.example/collections/sale/products/m", "https://shop.example/products/m"),
+        ("https://shop.example/collections/sale", "https://shop.example/collections/sale"),
         ("https://shop.example/m#reviews", "https://shop.example/m"),
         ("https://shop.example/m#:~:text=mug", "https://shop.example/m"),
         ("https://shop.example/m.html#/2-size-m", "https://shop.example/m.html#/2-size-m"),

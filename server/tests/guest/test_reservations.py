@@ -110,6 +110,20 @@ async def test_cancelling_releases_only_the_named_gift(client, event):
     assert (await get_state(client, event))["reservedGiftIds"] == [event["gifts"][1]["id"]]
 
 
+async def test_cancelling_accepts_the_gift_in_the_body(client, event):
+    await reserve_gift(client, event, 0)
+    await reserve_gift(client, event, 1)
+
+    await client.request(
+        "DELETE",
+        f"{event['url']}/reserve",
+        json={"giftId": event["gifts"][0]["id"]},
+        headers={"X-Guest-Token": GUEST_TOKEN},
+    )
+
+    assert (await get_state(client, event))["reservedGiftIds"] == [event["gifts"][1]["id"]]
+
+
 async def test_cancelling_without_a_gift_releases_only_own_gifts(client, event):
     await reserve_gift(client, event, 0)
     await reserve_gift(client, event, 1, OTHER_GUEST_TOKEN)

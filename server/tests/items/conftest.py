@@ -17,8 +17,3 @@ def product_url(store_server):
 @pytest.fixture
 def image_url():
     return IMAGE_URL
-
-
-@pytest.fixture
-def list_photo_files(settings):
-    return lambda: sorted(settings.media_directory.rglob("*.jpg"))

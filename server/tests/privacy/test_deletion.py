@@ -1,5 +1,3 @@
-import pytest
-
 from tests.privacy.sample_rows import fill_user_tables, is_owned_by_user, read_tables
 from tests.support.factories import PASSWORD, insert_row
 from wishfall.events.models import Event, EventState, Occasion
@@ -11,11 +9,6 @@ async def delete_account(client, password=PASSWORD):
 
 def select_user_tables(tables):
     return {table.name: rows for table, rows in tables.items() if is_owned_by_user(table)}
-
-
-@pytest.fixture
-def list_photo_files(settings):
-    return lambda: sorted(settings.media_directory.rglob("*.jpg"))
 
 
 async def test_deletion_removes_every_row_of_that_user_only(

@@ -226,3 +226,16 @@ async def test_shoper_product_has_gross_prices():
 
 async def test_shoper_offset_advances_by_the_count_returned():
     assert list_slugs(await read_shoper(5)) == ["0", "1", "2", "3", "4"]
+
+
+async def test_product_urls_use_the_host_that_the_catalog_redirects_to():
+    def respond(request):
+        if request.url.host == "shop.example":
+            location = request.url.copy_with(host="www.shop.example")
+            return httpx.Response(301, headers={"Location": str(location)})
+        products = [build_shopify_product()] if request.url.params["page"] == "1" else []
+        return httpx.Response(200, json={"products": products})
+
+    [product] = (await read_catalog(CatalogFormat.SHOPIFY, respond, currency="PLN")).products
+
+    assert product.url == "https://www.shop.example/products/stool"

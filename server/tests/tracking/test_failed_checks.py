@@ -105,3 +105,15 @@ async def test_change_over_sixty_percent_needs_a_second_fetch_that_agrees(
 
     assert store_server.count_requests(URL) == len(fetched_prices)
     assert (await reload_item(context, item)).current_price == expected_price
+
+
+async def test_redirect_to_the_home_page_is_a_failed_check(
+    context, store_server, item, check_next_day
+):
+    store_server.add_response(URL, 301, headers={"Location": "/"})
+    serve_product(store_server, 80, url="https://shop.example/")
+
+    await check_next_day()
+
+    item = await reload_item(context, item)
+    assert (item.current_price, item.failed_check_count) == (100, 1)

@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 RESET_LINK_LIFETIME = timedelta(hours=1)
 RESET_MAIL_LIMIT = RateLimit("password_reset_mails", 5, timedelta(hours=1))
 
-messages = MessageCatalog(Path(__file__).parent / "messages")
+MESSAGES = MessageCatalog(Path(__file__).parent / "messages")
 
 
 async def send_reset_link(session: AsyncSession, context: AppContext, email: str) -> None:
@@ -44,8 +44,8 @@ async def send_reset_link(session: AsyncSession, context: AppContext, email: str
     link = f"{context.settings.public_url}/reset-password?lang={user.locale}#{token}"
     mail = Mail(
         recipient=user.email,
-        subject=messages.translate(user.locale, "mail_subject"),
-        body=messages.translate(user.locale, "mail_body", link=link),
+        subject=MESSAGES.translate(user.locale, "mail_subject"),
+        body=MESSAGES.translate(user.locale, "mail_body", link=link),
     )
     try:
         await context.mailer.send(mail)
@@ -61,7 +61,7 @@ async def reset_password(session: AsyncSession, token: str, password: str) -> bo
         select(User)
         .join(PasswordReset)
         .where(PasswordReset.token_hash == hash_token(token), PasswordReset.expires_at > get_now())
-        .with_for_update()
+        .with_for_update(key_share=True)
     )
     user = result.one_or_none()
     if user is None:

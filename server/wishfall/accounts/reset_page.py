@@ -6,7 +6,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Form
 from fastapi.responses import HTMLResponse
 
-from wishfall.accounts.password_reset import messages, reset_password
+from wishfall.accounts.password_reset import MESSAGES, reset_password
 from wishfall.accounts.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from wishfall.accounts.throttling import limit_attempts_per_address
 from wishfall.context import SessionDep
@@ -22,7 +22,7 @@ def render_reset_page(
 ) -> HTMLResponse:
     lengths = {"min_length": MIN_PASSWORD_LENGTH, "max_length": MAX_PASSWORD_LENGTH}
     translate = partial(
-        messages.translate, locale, min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH
+        MESSAGES.translate, locale, min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH
     )
     return render_page(
         f"accounts/{template_name}",

@@ -2,13 +2,13 @@
 
 from functools import partial
 from pathlib import Path
-from typing import Annotated
 
-from fastapi import APIRouter, Depends, Header
+from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from wishfall.accounts.plans import FREE_ITEM_LIMIT
-from wishfall.localization import Locale, MessageCatalog, negotiate_locale
+from wishfall.localization import Locale, MessageCatalog
+from wishfall.web.dependencies import PageLocale
 from wishfall.web.rendering import render_page
 
 router = APIRouter(include_in_schema=False)
@@ -18,15 +18,6 @@ SECTIONS_BY_PAGE = {
     "terms": ["service", "prices", "plans", "renewal", "lapse", "events", "ending", "contact"],
     "privacy": ["account", "guests", "purchases", "statistics", "sharing", "rights", "contact"],
 }
-
-
-async def choose_locale(
-    lang: str | None = None, accept_language: Annotated[str | None, Header()] = None
-) -> Locale:
-    return negotiate_locale(lang or accept_language)
-
-
-PageLocale = Annotated[Locale, Depends(choose_locale)]
 
 
 def render_legal_page(page: str, locale: Locale) -> HTMLResponse:

@@ -15,10 +15,11 @@ def get_next_refresh_time(
 ) -> datetime | None:
     if status is SubscriptionStatus.REPLACED or now > expires_at + RECOVERY_PERIOD:
         return None
-    if status is SubscriptionStatus.ACTIVE and expires_at > now:
-        # A refresh at expiry finds the renewal, without a day on the free plan in between.
-        return min(now + REFRESH_INTERVAL, expires_at)
-    return now + REFRESH_INTERVAL
+    if status is not SubscriptionStatus.ACTIVE:
+        return now + REFRESH_INTERVAL
+    # A refresh at expiry finds the renewal, without a day on the free plan in between. A store
+    # that still reports an expired subscription as active is about to renew it.
+    return min(now + REFRESH_INTERVAL, expires_at) if expires_at > now else now + RETRY_INTERVAL
 
 
 def get_retry_time(expires_at: datetime, now: datetime) -> datetime | None:

@@ -1,9 +1,6 @@
-"""Rules for the link that a user hands in and the address that it leads to."""
+"""Validates the link or the shared text that a user hands in."""
 
-from urllib.parse import unquote, urlsplit
-
-from wishfall.capture.errors import FetchFailure
-from wishfall.capture.urls import InvalidUrlError, find_url, get_store_domain, normalize_url
+from wishfall.capture.urls import InvalidUrlError, find_url, normalize_url
 from wishfall.errors import InvalidRequestError
 from wishfall.items.models import MAX_TITLE_LENGTH
 
@@ -32,36 +29,3 @@ def parse_shared_text(text: str) -> tuple[str, str | None]:
 
 def _clean_title(text: str) -> str:
     return " ".join(text.split()).strip(" .,:;|-–—")[:MAX_TITLE_LENGTH]
-
-
-def classify_redirect(requested_url: str, final_url: str) -> FetchFailure | None:
-    """Detect a redirect that leads away from the product, whose target must not be saved."""
-    requested, final = urlsplit(requested_url), urlsplit(final_url)
-    if requested.path in ("/", final.path):
-        return None
-    # A sign-in, consent or captcha page carries the requested address in order to return to it.
-    if unquote(requested.path) in unquote(final.query):
-        return FetchFailure.BLOCKED
-    # Stores send a withdrawn product to their home page.
-    if final.path == "/" and not final.query and _is_same_store(requested_url, final_url):
-        return FetchFailure.NOT_FOUND
-    return None
-
-
-def normalize_redirect_target(requested_url: str, target_url: str) -> str:
-    try:
-        return normalize_url(target_url)
-    except InvalidUrlError:
-        return requested_url
-
-
-def choose_unread_url(requested_url: str, last_url: str) -> str:
-    """Choose the URL to save after a failed fetch: a short link's target, or the user's link."""
-    target_url = normalize_redirect_target(requested_url, last_url)
-    if _is_same_store(requested_url, target_url) or classify_redirect(requested_url, target_url):
-        return requested_url
-    return target_url
-
-
-def _is_same_store(first_url: str, second_url: str) -> bool:
-    return get_store_domain(first_url) == get_store_domain(second_url)

@@ -6,8 +6,8 @@ from dataclasses import dataclass, field
 from wishfall.capture.errors import FetchError, FetchFailure
 from wishfall.capture.extraction import ExtractedProduct
 from wishfall.capture.fetcher import Fetcher
-from wishfall.capture.links import choose_unread_url, classify_redirect, normalize_redirect_target
 from wishfall.capture.pages import fetch_product_page
+from wishfall.capture.redirects import choose_unread_url
 from wishfall.capture.responses import raise_fetch_errors
 from wishfall.media.downloads import download_photo
 from wishfall.media.storage import PhotoStorage, StoredPhoto
@@ -36,15 +36,11 @@ async def capture_product(fetcher: Fetcher, storage: PhotoStorage, url: str) -> 
     except FetchError as error:
         return Capture(choose_unread_url(url, error.url), error.reason)
 
-    final_url = normalize_redirect_target(url, page.url)
-    if failure := classify_redirect(url, final_url):
-        return Capture(url, failure)
-
     photo, is_allowed_by_robots = await asyncio.gather(
         _download_product_photo(fetcher, storage, page.product, deadline),
-        _check_robots(fetcher, final_url, deadline),
+        _check_robots(fetcher, page.url, deadline),
     )
-    return Capture(final_url, None, page.product, photo, is_allowed_by_robots)
+    return Capture(page.url, None, page.product, photo, is_allowed_by_robots)
 
 
 async def _download_product_photo(

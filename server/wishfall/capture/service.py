@@ -1,15 +1,18 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from wishfall.accounts.locks import lock_user
 from wishfall.capture.extraction import ExtractedProduct
 from wishfall.capture.models import Preview
-from wishfall.capture.reader import capture_product
+from wishfall.capture.reader import Capture, capture_product
 from wishfall.clock import get_now
 from wishfall.context import AppContext
+from wishfall.media.deletion import delete_photo_owners
 from wishfall.rate_limits.service import RateLimit, enforce_rate_limit
+from wishfall.stores.models import Store
 from wishfall.stores.service import get_or_create_store
 from wishfall.tracking.observations import PriceObservation, create_observation
 
@@ -25,7 +28,17 @@ async def capture_preview(
     """Fetch `url` and commit the result. No transaction is open during the fetch."""
     await enforce_rate_limit(session, PREVIEW_RATE_LIMIT, user_id)
     capture = await capture_product(context.fetcher, context.photo_storage, url)
-    store = await get_or_create_store(session, capture.url, capture.product.site_name)
+    async with context.photo_storage.delete_on_error(capture.photo):
+        # With the lock, a concurrent account deletion either sees the photo or fails this call.
+        await lock_user(session, user_id)
+        store = await get_or_create_store(session, capture.url, capture.product.site_name)
+    preview = _build_preview(user_id, capture, store)
+    session.add(preview)
+    await session.commit()
+    return preview
+
+
+def _build_preview(user_id: UUID, capture: Capture, store: Store) -> Preview:
 
     preview = Preview(
         user_id=user_id, url=capture.url, failure=capture.failure, title=capture.product.title
@@ -37,8 +50,6 @@ async def capture_preview(
         preview.prior_price = observation.prior_price
         preview.currency = observation.currency
         preview.in_stock = observation.in_stock
-    session.add(preview)
-    await session.commit()
     return preview
 
 
@@ -67,11 +78,6 @@ def get_preview_observation(preview: Preview) -> PriceObservation | None:
 async def delete_expired_previews(context: AppContext) -> None:
     cutoff = get_now() - PREVIEW_LIFETIME - DELETION_DELAY
     async with context.create_session() as session:
-        result = await session.exec(
-            delete(Preview)
-            .where(col(Preview.created_at) <= cutoff)
-            .returning(col(Preview.photo_name))
-        )
-        photo_names = [name for name in result.scalars() if name]
+        photo_names = await delete_photo_owners(session, Preview, col(Preview.created_at) <= cutoff)
         await session.commit()
     await context.photo_storage.delete_photos(photo_names)

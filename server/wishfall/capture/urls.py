@@ -32,6 +32,10 @@ _CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f\ud800-\udfff]")
 _PERCENT_ESCAPE = re.compile(r"%[0-9a-fA-F]{2}")
 _AMAZON_PRODUCT_PATH = re.compile(r"/(?:dp|gp/product|gp/aw/d)/([A-Z0-9]{10})(?:/|$)")
 
+# Shopify serves each product under every collection that lists it too.
+_SHOPIFY_COLLECTION_PATH = re.compile(
+    r"(?P<locale>/[a-z]{2}(?:-[a-z]{2})?)?/collections/[^/]+(?P<product>/products/[^/]+/?)"
+)
 _URL_WITH_SCHEME = re.compile(r"https?://[^\s<>\"“”«»\u200b]+", re.IGNORECASE)
 _URL_WITHOUT_SCHEME = re.compile(
     r"(?<![\w@.:/-])(?:[\w-]{1,63}\.){1,8}[^\W\d_]{2,24}(?::\d{1,5})?(?![\w@-])"
@@ -130,6 +134,8 @@ def _encode_host(parts: SplitResult) -> str:
 def _normalize_path(path: str, host: str) -> str:
     if "amazon" in host.split(".") and (match := _AMAZON_PRODUCT_PATH.search(path)):
         return f"/dp/{match[1]}"
+    if match := _SHOPIFY_COLLECTION_PATH.fullmatch(path):
+        path = (match["locale"] or "") + match["product"]
     return _percent_encode(path) or "/"
 
 

@@ -9,6 +9,7 @@ from wishfall.context import AppContext
 from wishfall.deals.discounts import WINDOW_DAY_COUNT
 from wishfall.deals.models import CatalogPriceHistory, DailyPick, Deal
 from wishfall.deals.picks import RECENT_PICK_PERIOD
+from wishfall.media.deletion import delete_photo_owners
 
 # An ended deal is already out of every list. A request that read it just before can still finish.
 ENDED_DEAL_RETENTION = timedelta(minutes=10)
@@ -16,12 +17,8 @@ ENDED_DEAL_RETENTION = timedelta(minutes=10)
 
 async def delete_ended_deals(context: AppContext) -> None:
     async with context.create_session() as session:
-        result = await session.exec(
-            delete(Deal)
-            .where(col(Deal.expires_at) < get_now() - ENDED_DEAL_RETENTION)
-            .returning(col(Deal.photo_name))
-        )
-        photo_names = [name for name in result.scalars() if name is not None]
+        has_ended = col(Deal.expires_at) < get_now() - ENDED_DEAL_RETENTION
+        photo_names = await delete_photo_owners(session, Deal, has_ended)
         await session.commit()
     await context.photo_storage.delete_photos(photo_names)
 

@@ -16,7 +16,7 @@ SAMPLE_PAGE_COUNT = 10
 
 
 @dataclass
-class StoreReport:
+class InspectionReport:
     row_summary: str
     product_count: int = 0
     in_stock_count: int = 0
@@ -30,7 +30,7 @@ async def inspect_store(
     store: Store,
     report_progress: Callable[[str], None],
     request_interval_seconds: float = REQUEST_INTERVAL_SECONDS,
-) -> StoreReport:
+) -> InspectionReport:
     """Raises `FetchError` or `CatalogError` when the catalog cannot be read."""
     client = CatalogClient(fetcher, request_interval_seconds)
     source = CatalogSource.from_store(store, get_now())
@@ -38,7 +38,7 @@ async def inspect_store(
     async with open_catalog(
         client, source, lambda row_count: report_progress(f"Read {row_count} rows")
     ) as catalog:
-        report = StoreReport(catalog.describe_rows(), product_count=len(catalog.products))
+        report = InspectionReport(catalog.describe_rows(), product_count=len(catalog.products))
         for batch in catalog.products.read_batches(batch_size=1000):
             in_stock = [product for product in batch if product.in_stock]
             report.in_stock_count += len(in_stock)

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlmodel import col, select, tuple_
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.events.models import Event, EventGift
@@ -11,7 +11,10 @@ from wishfall.events.queries import build_gift_product
 from wishfall.events.schemas import GiftCandidate
 from wishfall.items.models import Item, ItemStatus
 from wishfall.items.search import build_search_conditions
-from wishfall.pagination import TIMESTAMP_SORT_KEY, Page, decode_cursor, split_page
+from wishfall.pagination import (
+    Page,
+    load_timestamp_page,
+)
 from wishfall.stores.models import Store
 
 
@@ -45,14 +48,14 @@ async def list_gift_candidates(
         .join(Store)
         .where(Item.user_id == event.user_id, Item.status == ItemStatus.ACTIVE)
         .where(*build_search_conditions(search))
-        .order_by(col(Item.created_at).desc(), col(Item.id).desc())
-        .limit(limit + 1)
     )
-    if cursor is not None:
-        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
-        query = query.where(tuple_(Item.created_at, Item.id) < sort_key)
-    rows, next_cursor = split_page(
-        (await session.exec(query)).all(), limit, lambda row: (row[0].created_at, row[0].id)
+    rows, next_cursor = await load_timestamp_page(
+        session,
+        query,
+        (col(Item.created_at), col(Item.id)),
+        lambda row: (row[0].created_at, row[0].id),
+        cursor=cursor,
+        limit=limit,
     )
     event_titles = await _load_event_titles(session, [item.id for item, _ in rows])
     candidates = [

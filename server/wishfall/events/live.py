@@ -11,9 +11,15 @@ from wishfall.live.messages import build_event_topic, build_user_topic, publish_
 
 
 async def _announce_new_revisions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    """The update also locks the events, which makes concurrent reservations wait."""
+    """Locks the events, which makes reservations wait. The fixed order prevents deadlocks."""
+    event_ids = (
+        select(Event.id).where(condition).order_by(col(Event.id)).with_for_update(key_share=True)
+    )
     result = await session.exec(
-        update(Event).where(condition).values(revision=Event.revision + 1).returning(col(Event.id))
+        update(Event)
+        .where(col(Event.id).in_(event_ids))
+        .values(revision=Event.revision + 1)
+        .returning(col(Event.id))
     )
     for event_id in result.scalars():
         await publish_message(session, build_event_topic(event_id), {"type": "event_changed"})

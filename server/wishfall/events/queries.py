@@ -4,7 +4,7 @@ from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy.orm import aliased
-from sqlmodel import col, func, select, true, tuple_
+from sqlmodel import col, func, select, true
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.events.models import Event, EventGift, EventState, Reservation
@@ -20,7 +20,10 @@ from wishfall.events.transitions import ENDED_STATES, list_owner_transitions
 from wishfall.items.models import Item, ItemStatus
 from wishfall.items.pricing import get_shown_price
 from wishfall.media.schemas import Photo, build_photo
-from wishfall.pagination import TIMESTAMP_SORT_KEY, Page, decode_cursor, split_page
+from wishfall.pagination import (
+    Page,
+    load_timestamp_page,
+)
 from wishfall.stores.models import Store
 
 COVER_PHOTO_COUNT = 3
@@ -65,17 +68,14 @@ async def list_events(
     session: AsyncSession, public_url: str, user_id: UUID, cursor: str | None, limit: int
 ) -> Page[EventSummary]:
     gift_count = select(func.count()).where(EventGift.event_id == Event.id).scalar_subquery()
-    query = (
-        select(Event, gift_count)
-        .where(Event.user_id == user_id)
-        .order_by(col(Event.created_at).desc(), col(Event.id).desc())
-        .limit(limit + 1)
-    )
-    if cursor is not None:
-        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
-        query = query.where(tuple_(Event.created_at, Event.id) < sort_key)
-    rows, next_cursor = split_page(
-        (await session.exec(query)).all(), limit, lambda row: (row[0].created_at, row[0].id)
+    query = select(Event, gift_count).where(Event.user_id == user_id)
+    rows, next_cursor = await load_timestamp_page(
+        session,
+        query,
+        (col(Event.created_at), col(Event.id)),
+        lambda row: (row[0].created_at, row[0].id),
+        cursor=cursor,
+        limit=limit,
     )
     cover_photos = await _load_cover_photos(session, public_url, [event.id for event, _ in rows])
     summaries = [

@@ -29,7 +29,7 @@ async def read_owned_event(event_id: UUID, user: CurrentUser, session: SessionDe
 
 
 async def lock_owned_event(event_id: UUID, user: CurrentUser, session: SessionDep) -> Event:
-    return await service.get_owned_event(session, user.id, event_id, lock=True)
+    return await service.get_owned_event(session, user.id, event_id, for_update=True)
 
 
 OwnedEvent = Annotated[Event, Depends(read_owned_event)]

@@ -18,10 +18,10 @@ from wishfall.events.transitions import ENDED_STATES, Transition, get_next_state
 
 
 async def get_owned_event(
-    session: AsyncSession, user_id: UUID, event_id: UUID, *, lock: bool = False
+    session: AsyncSession, user_id: UUID, event_id: UUID, *, for_update: bool = False
 ) -> Event:
     query = select(Event).where(Event.id == event_id, Event.user_id == user_id)
-    event = (await session.exec(query.with_for_update() if lock else query)).one_or_none()
+    event = (await session.exec(query.with_for_update() if for_update else query)).one_or_none()
     if event is None:
         raise NotFoundError(f"Event {event_id} does not exist.")
     return event

@@ -6,10 +6,8 @@ from uuid import UUID
 from fastapi import (
     APIRouter,
     BackgroundTasks,
-    Depends,
     Header,
     Query,
-    Request,
     Response,
     WebSocket,
     status,
@@ -22,15 +20,21 @@ from wishfall.errors import NotFoundError
 from wishfall.guest import service
 from wishfall.guest.content import load_page_content
 from wishfall.guest.rendering import render_error_page, render_event_page
-from wishfall.guest.schemas import GuestState, OwnReservation, ReservationCreation
+from wishfall.guest.schemas import (
+    GuestState,
+    OwnReservation,
+    ReservationCancellation,
+    ReservationCreation,
+)
 from wishfall.live.forwarding import forward_messages
 from wishfall.live.messages import build_event_topic
-from wishfall.localization import Locale, negotiate_locale
+from wishfall.localization import Locale
 from wishfall.moderation.mail import build_report_mails, send_report_mails
 from wishfall.moderation.reports import create_report
 from wishfall.moderation.schemas import ReportCreation
 from wishfall.rate_limits.service import ClientAddress, RateLimit, enforce_rate_limit
 from wishfall.schemas import TextParameter
+from wishfall.web.dependencies import PageLocale
 
 logger = logging.getLogger(__name__)
 
@@ -45,15 +49,6 @@ GuestToken = Annotated[str, TOKEN_HEADER]
 OptionalGuestToken = Annotated[str | None, TOKEN_HEADER]
 
 router = APIRouter(tags=["guest"])
-
-
-async def get_page_locale(request: Request) -> Locale:
-    """The language switcher's `lang` parameter takes precedence over the browser's languages."""
-    languages = request.query_params.get("lang") or request.headers.get("Accept-Language")
-    return negotiate_locale(languages)
-
-
-PageLocale = Annotated[Locale, Depends(get_page_locale)]
 
 
 async def build_page_response(
@@ -112,9 +107,12 @@ async def cancel_reservations(
     token: GuestToken,
     session: SessionDep,
     gift_id: Annotated[UUID | None, Query(alias="giftId")] = None,
+    body: ReservationCancellation | None = None,
 ) -> None:
-    """Without `giftId`, cancels each of the token's reservations in this event."""
-    await service.cancel_reservations(session, slug, token, gift_id)
+    """`giftId` is in the query or the body. Without it, cancels all of the token's gifts."""
+    await service.cancel_reservations(
+        session, slug, token, gift_id or (body.gift_id if body else None)
+    )
     await session.commit()
 
 
@@ -130,7 +128,7 @@ async def report_event(
 ) -> None:
     await enforce_rate_limit(session, REPORTS_PER_BROWSER, token)
     await enforce_rate_limit(session, REPORTS_PER_ADDRESS, address)
-    event = await service.get_public_event(session, slug, lock=True)
+    event = await service.get_public_event(session, slug, for_share=True)
     report = create_report(session, event, creation)
     mails = await build_report_mails(session, context.settings.public_url, event, report)
     await session.commit()

@@ -11,6 +11,10 @@ class ReservationCreation(RequestModel):
     guest_name: str | None = Field(default=None, max_length=MAX_GUEST_NAME_LENGTH)
 
 
+class ReservationCancellation(RequestModel):
+    gift_id: UUID | None = None
+
+
 class OwnReservation(ApiModel):
     gift_id: UUID
 

@@ -22,16 +22,18 @@ from wishfall.guest.schemas import GuestState, ReservationCreation
 from wishfall.tokens import hash_token
 
 
-async def get_event_by_slug(session: AsyncSession, slug: str, *, lock: bool = False) -> Event:
+async def get_event_by_slug(session: AsyncSession, slug: str, *, for_share: bool = False) -> Event:
     query = select(Event).where(Event.slug == slug)
-    event = (await session.exec(query.with_for_update(read=True) if lock else query)).one_or_none()
+    event = (
+        await session.exec(query.with_for_update(read=True) if for_share else query)
+    ).one_or_none()
     if event is None:
         raise NotFoundError("No published event has this slug.")
     return event
 
 
-async def get_public_event(session: AsyncSession, slug: str, *, lock: bool = False) -> Event:
-    event = await get_event_by_slug(session, slug, lock=lock)
+async def get_public_event(session: AsyncSession, slug: str, *, for_share: bool = False) -> Event:
+    event = await get_event_by_slug(session, slug, for_share=for_share)
     if event.state is EventState.DRAFT:
         raise NotFoundError("No published event has this slug.")
     return event
@@ -81,7 +83,7 @@ async def reserve_gift(
     session: AsyncSession, slug: str, token: str, creation: ReservationCreation
 ) -> None:
     """A repeat with the same `token` succeeds and replaces the guest's name."""
-    event = await get_event_by_slug(session, slug, lock=True)
+    event = await get_event_by_slug(session, slug, for_share=True)
     _ensure_published(event)
     await _lock_gift(session, event, creation.gift_id)
     reservation = Reservation(
@@ -108,7 +110,7 @@ async def cancel_reservations(
     session: AsyncSession, slug: str, token: str, gift_id: UUID | None
 ) -> None:
     """Allowed while paused too, so that a guest is never held to a gift."""
-    event = await get_public_event(session, slug, lock=True)
+    event = await get_public_event(session, slug, for_share=True)
     ensure_not_ended(event)
     gift_ids = select(EventGift.id).where(EventGift.event_id == event.id)
     if gift_id is not None:

@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from wishfall.errors import NotFoundError
 from wishfall.events.live import announce_item_change
 from wishfall.items.errors import InvalidPhotoError, PhotoStorageUnavailableError
 from wishfall.items.models import Item
@@ -28,11 +27,8 @@ async def replace_item_photo(
     # This also ends the transaction, so no connection is held while the image is encoded.
     await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, user_id)
     photo = await _store_upload(storage, content)
-    try:
+    async with storage.delete_on_error(photo):
         item = await get_owned_item(session, user_id, item_id, for_update=True)
-    except NotFoundError:
-        await storage.delete_photos([photo.name])
-        raise
     previous_name = item.photo_name
     item.set_photo(photo)
     await announce_item_change(session, item.id)

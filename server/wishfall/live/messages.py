@@ -3,7 +3,6 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from pydantic import BaseModel
 from pydantic_core import to_json
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -20,9 +19,7 @@ def build_event_topic(event_id: UUID) -> str:
     return f"event:{event_id}"
 
 
-async def publish_message(
-    session: AsyncSession, topic: str, message: BaseModel | Mapping[str, object]
-) -> None:
+async def publish_message(session: AsyncSession, topic: str, message: Mapping[str, object]) -> None:
     """Send `message` as JSON to the subscribers of `topic` when `session` commits.
 
     Messages arrive in commit order. PostgreSQL limits a payload to 8,000 bytes.

@@ -3,8 +3,9 @@
 import asyncio
 import logging
 import secrets
-from collections.abc import Iterable
+from collections.abc import AsyncIterator, Iterable
 from concurrent.futures.process import BrokenProcessPool
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -55,6 +56,16 @@ class PhotoStorage:
     async def delete_photos(self, names: Iterable[str]) -> None:
         """Call after the commit that drops the last reference. Disk faults are only logged."""
         await asyncio.to_thread(self._delete_files, list(names))
+
+    @asynccontextmanager
+    async def delete_on_error(self, photo: StoredPhoto | None) -> AsyncIterator[None]:
+        """Delete a new `photo` if the block that records it raises. Commit after the block."""
+        try:
+            yield
+        except Exception:
+            if photo is not None:
+                await self.delete_photos([photo.name])
+            raise
 
     def _read_files(self, photo: StoredPhoto) -> EncodedPhoto:
         content_by_size = {size: self.get_path(photo.name, size).read_bytes() for size in PhotoSize}

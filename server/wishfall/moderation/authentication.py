@@ -16,24 +16,19 @@ from wishfall.accounts.models import AuthSession, User
 from wishfall.accounts.service import verify_credentials
 from wishfall.clock import get_now
 from wishfall.config import Settings
-from wishfall.tokens import generate_token
+from wishfall.tokens import generate_token, sign_token
 
 COOKIE_NAME = "wishfall_console"
 SESSION_LIFETIME = timedelta(hours=8)
 
 
-def _sign_cookie(settings: Settings, purpose: str, cookie: str) -> str:
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.digest(key, f"{purpose}:{cookie}".encode(), "sha256").hex()
-
-
 def _hash_cookie(settings: Settings, cookie: str) -> str:
     """Keyed, unlike the hash of a refresh token, so that neither can stand in for the other."""
-    return _sign_cookie(settings, "console_session", cookie)
+    return sign_token(settings.secret_key, "console_session", cookie)
 
 
 def build_csrf_token(settings: Settings, cookie: str) -> str:
-    return _sign_cookie(settings, "console_csrf", cookie)
+    return sign_token(settings.secret_key, "console_csrf", cookie)
 
 
 def is_csrf_token_valid(settings: Settings, cookie: str, csrf_token: str) -> bool:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlmodel import col, func, select, tuple_
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.accounts.models import User
@@ -12,7 +12,7 @@ from wishfall.events.models import Event, EventGift
 from wishfall.items.models import Item
 from wishfall.media.schemas import Photo, build_photo
 from wishfall.moderation.models import Report, ReportStatus
-from wishfall.pagination import DEFAULT_PAGE_SIZE, TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from wishfall.pagination import DEFAULT_PAGE_SIZE, load_timestamp_page
 
 
 @dataclass(frozen=True)
@@ -56,16 +56,15 @@ async def list_reported_events(
         .join_from(Report, Event)
         .join_from(Event, User)
         .where(Report.status == ReportStatus.OPEN)
-        .order_by(col(Report.created_at), col(Report.id))
-        .limit(DEFAULT_PAGE_SIZE + 1)
     )
-    if cursor is not None:
-        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
-        query = query.where(tuple_(Report.created_at, Report.id) > sort_key)
-    rows, next_cursor = split_page(
-        (await session.exec(query)).all(),
-        DEFAULT_PAGE_SIZE,
+    rows, next_cursor = await load_timestamp_page(
+        session,
+        query,
+        (col(Report.created_at), col(Report.id)),
         lambda row: (row[0].created_at, row[0].id),
+        cursor=cursor,
+        limit=DEFAULT_PAGE_SIZE,
+        is_descending=False,
     )
     events_by_id: dict[UUID, ReportedEvent] = {}
     for report, event, owner_email in rows:
@@ -83,14 +82,12 @@ async def list_decisions(
         .join_from(Report, Event)
         .outerjoin(User, col(User.id) == Report.moderator_id)
         .where(col(Report.decided_at).is_not(None))
-        .order_by(col(Report.decided_at).desc(), col(Report.id).desc())
-        .limit(DEFAULT_PAGE_SIZE + 1)
     )
-    if cursor is not None:
-        sort_key = decode_cursor(cursor, TIMESTAMP_SORT_KEY)
-        query = query.where(tuple_(Report.decided_at, Report.id) < sort_key)
-    return split_page(
-        (await session.exec(query)).all(),
-        DEFAULT_PAGE_SIZE,
+    return await load_timestamp_page(
+        session,
+        query,
+        (col(Report.decided_at), col(Report.id)),
         lambda row: (row[0].decided_at, row[0].id),
+        cursor=cursor,
+        limit=DEFAULT_PAGE_SIZE,
     )

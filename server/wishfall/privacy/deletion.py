@@ -9,6 +9,7 @@ from wishfall.capture.models import Preview
 from wishfall.errors import ForbiddenError
 from wishfall.events.live import announce_account_deletion
 from wishfall.items.models import Item
+from wishfall.media.deletion import delete_photo_owners
 
 
 class WrongPasswordError(ForbiddenError):
@@ -26,13 +27,19 @@ async def confirm_password(session: AsyncSession, user: User, password: str) -> 
 
 async def delete_user(session: AsyncSession, user: User) -> list[str]:
     """Delete every row of `user`, and return the names of the photos to delete after the commit."""
-    # The lock makes a concurrent save finish first, so that its photo is listed too.
+    # The locks make a concurrent save or upload finish first, so that its photo is listed too.
+    # Their order, user then items then events, is that of every other transaction.
     await lock_user(session, user.id)
-    photo_names = [
-        *await session.exec(select(Item.photo_name).where(Item.user_id == user.id)),
-        *await session.exec(select(Preview.photo_name).where(Preview.user_id == user.id)),
-    ]
+    item_photo_names = await session.exec(
+        select(Item.photo_name)
+        .where(Item.user_id == user.id)
+        .order_by(col(Item.id))
+        .with_for_update(key_share=True)
+    )
     await announce_account_deletion(session, user.id)
+    preview_photo_names = await delete_photo_owners(
+        session, Preview, col(Preview.user_id) == user.id
+    )
     # Every other row, sessions and events included, follows through ON DELETE CASCADE.
     await session.exec(delete(User).where(col(User.id) == user.id))
-    return [name for name in photo_names if name]
+    return [*filter(None, item_photo_names), *preview_photo_names]

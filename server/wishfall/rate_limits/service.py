@@ -3,6 +3,7 @@
 import math
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends
@@ -28,8 +29,17 @@ class RateLimit:
         return hash_token(f"{self.name}:{subject}")
 
 
+def get_address_key(host: str) -> str:
+    """An IPv6 subscriber controls a whole /64 network, which therefore counts as one address."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    return get_address_key(connection.client.host) if connection.client else "unknown"
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

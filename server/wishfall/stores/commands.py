@@ -8,7 +8,7 @@ from wishfall.capture.errors import FetchError
 from wishfall.capture.urls import InvalidUrlError, get_store_domain
 from wishfall.command_runner import run_command
 from wishfall.context import AppContext
-from wishfall.deals.inspection import StoreReport, inspect_store
+from wishfall.deals.inspection import InspectionReport, inspect_store
 from wishfall.stores.catalogs.errors import CatalogError
 from wishfall.stores.models import Store
 from wishfall.stores.store_list import (
@@ -81,7 +81,7 @@ async def inspect_and_update_store(context: AppContext, domain: str) -> None:
     _print_report(store, report)
 
 
-def _print_report(store: Store, report: StoreReport) -> None:
+def _print_report(store: Store, report: InspectionReport) -> None:
     typer.echo(f"Catalog: {report.row_summary}")
     typer.echo(
         f"Products: {report.product_count}, in stock: {report.in_stock_count}, "

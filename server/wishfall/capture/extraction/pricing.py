@@ -111,12 +111,10 @@ def _choose_prior_price(
     shown_prices: list[VisiblePrice],
     visible_prices: list[VisiblePrice],
 ) -> Decimal | None:
-    """The Omnibus Directive's "lowest price before the reduction" is a prior price too."""
     visible_amounts = [
         entry.amount
-        for role in (PriceRole.PRIOR, PriceRole.LOWEST_BEFORE_REDUCTION)
         for entry in visible_prices
-        if entry.role is role
+        if entry.role is PriceRole.PRIOR
         and any(
             abs(entry.distance - shown.distance) <= _MAX_PRIOR_DISTANCE for shown in shown_prices
         )

@@ -17,7 +17,10 @@ REQUEST_INTERVAL_SECONDS = 1.0
 
 
 class CatalogClient:
+    """`page_url` is the address of the last JSON page after redirects."""
+
     def __init__(self, fetcher: Fetcher, request_interval_seconds: float) -> None:
+        self.page_url: str | None = None
         self._fetcher = fetcher
         self._request_interval_seconds = request_interval_seconds
         self._previous_page_content: bytes | None = None
@@ -31,6 +34,7 @@ class CatalogClient:
         if page.content == self._previous_page_content:
             raise CatalogError(f"the store ignores the paging parameters {paging_parameters}")
         self._previous_page_content = page.content
+        self.page_url = page.url
         return page
 
     async def stream_bytes(self, url: str) -> AsyncGenerator[bytes]:

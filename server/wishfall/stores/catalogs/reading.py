@@ -4,7 +4,7 @@ import tempfile
 from collections import Counter
 from collections.abc import AsyncGenerator, AsyncIterator, Callable
 from contextlib import aclosing, asynccontextmanager
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from typing import Protocol, TypeVar
 
 from pydantic import JsonValue
@@ -81,6 +81,9 @@ async def _read_rows(
             catalog.row_count += 1
             if catalog.row_count > MAX_ROW_COUNT:
                 raise CatalogError(f"the catalog has more than {MAX_ROW_COUNT} rows")
+            # Relative links must take the store's final host, under which items are saved.
+            if client.page_url is not None:
+                source = replace(source, url=client.page_url)
             try:
                 catalog.products.add(reader.parse_record(record, source))
             except InvalidRowError as error:
