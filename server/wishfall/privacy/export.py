@@ -2,10 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import ScalarSelect, Text
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.accounts.models import User
@@ -24,7 +26,6 @@ from wishfall.privacy.schemas import (
     ExportedCollection,
     ExportedEvent,
     ExportedItem,
-    ExportedPricePoint,
     ExportedStoreChoice,
     ExportedSubscription,
 )
@@ -32,7 +33,7 @@ from wishfall.stores.models import Store, StoreFollow
 from wishfall.tracking.history import select_price_changes
 from wishfall.tracking.models import PricePoint
 
-PRICE_POINT_BATCH_SIZE = 1000
+ITEM_BATCH_SIZE = 20
 
 ValueT = TypeVar("ValueT")
 
@@ -60,34 +61,34 @@ async def build_export(session: AsyncSession, user: User, public_url: str) -> Ac
     )
 
 
-async def export_price_histories(
-    session: AsyncSession, user_id: UUID
-) -> defaultdict[UUID, list[ExportedPricePoint]]:
-    item_ids = select(Item.id).where(Item.user_id == user_id)
-    changes = await session.stream(select_price_changes(col(PricePoint.item_id).in_(item_ids)))
-    # Read in batches, so that years of changes do not block the event loop.
-    return group_by_id(
-        [
-            (change.item_id, ExportedPricePoint.model_validate(change))
-            async for batch in changes.partitions(PRICE_POINT_BATCH_SIZE)
-            for change in batch
-        ]
+def select_price_history() -> ScalarSelect[Any]:
+    """Select an item's changes as one JSON array, which loads much faster than a row for each."""
+    changes = select_price_changes(col(PricePoint.item_id) == Item.id).subquery()
+    change = func.json_build_object(
+        # A JSON number would be parsed as a float.
+        *("price", changes.c.price.cast(Text)),
+        *("currency", changes.c.currency),
+        *("in_stock", changes.c.in_stock),
+        *("checked_at", changes.c.checked_at),
     )
+    return select(func.json_agg(aggregate_order_by(change, changes.c.checked_at))).scalar_subquery()
+
+
+def build_exported_item(item: Item, changes: list[Any] | None, public_url: str) -> ExportedItem:
+    photo = build_photo(public_url, item.get_photo())
+    photo_url = photo.detail_url if photo else None
+    return ExportedItem(**dict(item), photo_url=photo_url, price_history=changes or [])
 
 
 async def export_items(session: AsyncSession, user_id: UUID, public_url: str) -> list[ExportedItem]:
-    histories = await export_price_histories(session, user_id)
-    items = await session.exec(
-        select(Item).where(Item.user_id == user_id).order_by(col(Item.created_at))
+    # Read in batches, so that years of price changes do not block the event loop.
+    rows = await session.stream(
+        select(Item, select_price_history())
+        .where(Item.user_id == user_id)
+        .order_by(col(Item.created_at))
+        .execution_options(yield_per=ITEM_BATCH_SIZE)
     )
-    exported_items = []
-    for item in items:
-        photo = build_photo(public_url, item.get_photo())
-        exported_item = ExportedItem.model_validate(item)
-        exported_item.photo_url = photo.detail_url if photo else None
-        exported_item.price_history = histories[item.id]
-        exported_items.append(exported_item)
-    return exported_items
+    return [build_exported_item(item, changes, public_url) async for item, changes in rows]
 
 
 async def export_collections(session: AsyncSession, user_id: UUID) -> list[ExportedCollection]:

@@ -24,15 +24,20 @@ def get_tracking_status(item: Item, store: Store) -> TrackingStatus:
 
 
 def select_price_changes(*conditions: ColumnElement[bool]) -> Select[Any]:
-    """Select the points that match `conditions` and differ from the item's previous such point."""
+    """Select the first point and each that differs from its predecessor, oldest first.
+
+    `conditions` must match the points of one item, which can be a row of an enclosing query.
+    """
     values = (col(PricePoint.price), col(PricePoint.currency), col(PricePoint.in_stock))
-    item_id, checked_at = col(PricePoint.item_id), col(PricePoint.checked_at)
-    previous_values = [
-        func.lag(value).over(partition_by=item_id, order_by=(checked_at, col(PricePoint.id)))
-        for value in values
-    ]
-    is_change = tuple_(*values).is_distinct_from(tuple_(*previous_values)).label("is_change")
-    points = Select[Any](item_id, checked_at, *values, is_change).where(*conditions).subquery()
+    time_order = (col(PricePoint.checked_at), col(PricePoint.id))
+    previous_values = [func.lag(value).over(order_by=time_order) for value in values]
+    is_change = tuple_(*values).is_distinct_from(tuple_(*previous_values))
+    points = (
+        Select[Any](col(PricePoint.checked_at), *values, is_change.label("is_change"))
+        .where(*conditions)
+        .correlate(Item)
+        .subquery()
+    )
     return Select[Any](points).where(points.c.is_change).order_by(points.c.checked_at)
 
 
