@@ -1,6 +1,5 @@
 """Issues, rotates and revokes the tokens of signed-in devices."""
 
-import hmac
 from datetime import timedelta
 from uuid import UUID
 
@@ -15,7 +14,7 @@ from wishfall.accounts.schemas import SessionTokens
 from wishfall.clock import get_now
 from wishfall.config import Settings
 from wishfall.errors import UnauthorizedError
-from wishfall.tokens import generate_token, hash_token
+from wishfall.tokens import generate_token, hash_token, sign_token
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
@@ -44,8 +43,7 @@ def decode_auth_session_id(settings: Settings, access_token: str) -> UUID:
 
 def derive_next_refresh_token(settings: Settings, refresh_token: str) -> str:
     """Derive the successor, so that retrying a refresh whose response was lost repeats it."""
-    secret_key = settings.secret_key.get_secret_value().encode()
-    return hmac.digest(secret_key, f"refresh:{refresh_token}".encode(), "sha256").hex()
+    return sign_token(settings.secret_key, "refresh", refresh_token)
 
 
 def match_refresh_token(refresh_token: str) -> ColumnElement[bool]:

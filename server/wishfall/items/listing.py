@@ -137,7 +137,7 @@ def _build_cursor_condition(ordering: _Ordering, cursor: str) -> ColumnElement[b
 
 
 def _build_filter_conditions(item_filter: ItemFilter) -> list[ColumnElement[bool]]:
-    conditions = build_search_conditions(item_filter.search)
+    conditions = build_search_conditions(item_filter.search) if item_filter.search else []
     if item_filter.collection_id:
         member_ids = select(CollectionItem.item_id).where(
             CollectionItem.collection_id == item_filter.collection_id
