@@ -14,7 +14,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-from wishfall.tables import MAX_PRICE
+from wishfall.money import MAX_PRICE
 
 
 def reject_nul(text: str) -> str:

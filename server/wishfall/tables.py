@@ -22,8 +22,6 @@ class Table(SQLModel):
     """Base class of every table; importing it applies the constraint naming convention."""
 
 
-MAX_PRICE = Decimal("9999999999.99")
-
 PriceColumn = Annotated[Decimal, Field(max_digits=12, decimal_places=2)]
 OptionalPriceColumn = Annotated[Decimal | None, Field(max_digits=12, decimal_places=2)]
 

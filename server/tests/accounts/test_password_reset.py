@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from tests.support.responses import get_error
 from wishfall.accounts.password_reset import RESET_LINK_LIFETIME
 from wishfall.clock import get_now
 
@@ -74,7 +75,7 @@ async def test_smtp_outage_is_reported(client, owner, mailer):
 
     response = await request_link(client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")
 
 
 async def test_unconfigured_mail_is_reported(client, context):

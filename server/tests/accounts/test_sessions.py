@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from tests.support.factories import PASSWORD
+from tests.support.responses import get_error
 from wishfall.accounts.sessions import ACCESS_TOKEN_LIFETIME, REFRESH_TOKEN_LIFETIME
 from wishfall.clock import get_now
 
@@ -29,7 +30,7 @@ def get_account(client, tokens):
 async def test_request_without_a_token_is_unauthorized(client):
     response = await client.get("/account")
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
 async def test_access_token_expires(client, tokens):
@@ -56,7 +57,7 @@ async def test_refresh_token_is_refused_once_its_successor_was_used(client, toke
 
     response = await refresh_tokens(client, tokens)
 
-    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+    assert get_error(response) == (401, "session_expired")
 
 
 async def test_unused_refresh_token_expires(client, tokens):

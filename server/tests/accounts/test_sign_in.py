@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.factories import PASSWORD
+from tests.support.responses import get_error
 from wishfall.accounts.service import PASSWORD_ATTEMPT_LIMIT
 
 
@@ -46,7 +47,7 @@ async def test_sign_up_refuses_a_registered_email(client):
 
     response = await sign_up(client, email="OLA@example.com")
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
 
 
 async def test_concurrent_sign_ups_create_one_account(client):
@@ -79,7 +80,7 @@ async def test_repeated_failures_block_the_correct_password_too(client):
 
     response = await sign_in(client)
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
 
 
 async def test_successful_sign_in_resets_the_failure_count(client):

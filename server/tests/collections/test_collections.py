@@ -4,6 +4,7 @@ from collections import Counter
 import pytest
 
 from tests.support.factories import insert_item
+from tests.support.responses import get_error
 
 
 async def create_collections(client, *names):
@@ -36,7 +37,7 @@ async def test_name_is_unique_regardless_of_case(owner):
 
     response = await owner.post("/collections", json={"name": "дім"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "collection_name_taken")
+    assert get_error(response) == (409, "collection_name_taken")
 
 
 async def test_concurrent_requests_create_one_collection(owner):

@@ -5,6 +5,7 @@ import pytest
 from dev.statements import record_statements
 from tests.deals.factories import LAMP_URL, follow_store, insert_deals, insert_store
 from tests.support.factories import insert_item
+from tests.support.responses import get_error
 from wishfall.clock import get_today
 from wishfall.deals.discounts import LowestSource
 
@@ -93,7 +94,7 @@ async def test_saved_item_id_is_the_users_own(owner, other_user, session, store)
 async def test_invalid_cursor_is_refused(owner):
     response = await owner.get("/deals", params={"cursor": "abc"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize("path", ["/deals", "/deals/picks", "/stores"])

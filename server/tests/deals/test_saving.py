@@ -5,6 +5,7 @@ import pytest
 from tests.deals.factories import LAMP_URL, insert_deals
 from tests.support.factories import insert_item
 from tests.support.pages import build_image, build_product_page
+from tests.support.responses import get_error
 from wishfall.clock import get_now
 
 
@@ -69,7 +70,7 @@ async def test_21st_item_is_refused_on_the_free_plan(owner, deal, session):
 
     response = await owner.post(f"/deals/{deal.id}/save")
 
-    assert (response.status_code, response.json()["code"]) == (402, "item_limit_reached")
+    assert get_error(response) == (402, "item_limit_reached")
 
 
 async def test_ended_or_deleted_deal_cannot_be_saved(owner, deal, session):
@@ -78,4 +79,4 @@ async def test_ended_or_deleted_deal_cannot_be_saved(owner, deal, session):
 
     for deal_id in (deal.id, uuid4()):
         response = await owner.post(f"/deals/{deal_id}/save")
-        assert (response.status_code, response.json()["code"]) == (404, "deal_ended")
+        assert get_error(response) == (404, "deal_ended")

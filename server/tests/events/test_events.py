@@ -4,8 +4,9 @@ import pytest
 from sqlmodel import func, select
 
 from dev.statements import record_statements
-from tests.support.events import create_event, create_published_event, get_error, insert_items
-from tests.support.factories import insert_item
+from tests.support.events import create_event, create_published_event
+from tests.support.factories import insert_item, insert_items
+from tests.support.responses import get_error
 from wishfall.items.models import Item
 
 

@@ -1,7 +1,8 @@
 from decimal import Decimal
 
-from tests.support.events import create_event, create_published_event, get_error, insert_items
-from tests.support.factories import insert_item
+from tests.support.events import create_event, create_published_event
+from tests.support.factories import insert_item, insert_items
+from tests.support.responses import get_error
 from wishfall.events import gifts
 from wishfall.items.models import ItemStatus
 

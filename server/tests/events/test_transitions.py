@@ -2,7 +2,8 @@ from uuid import UUID
 
 import pytest
 
-from tests.support.events import create_event, create_published_event, get_error
+from tests.support.events import create_event, create_published_event
+from tests.support.responses import get_error
 from wishfall.events.models import Event, EventState
 
 ACTIONS = ["publish", "pause", "resume", "finish"]

@@ -13,6 +13,7 @@ from sqlmodel import select
 
 from dev.databases import close_client_connections, connect_to_server, get_database_name
 from tests.support.pages import build_product_page
+from tests.support.responses import get_error
 from tests.support.servers import wait_until
 from wishfall.alerts.models import Alert
 from wishfall.clock import get_now
@@ -58,7 +59,7 @@ async def test_api_answers_503_during_an_outage(owner, database):
     with database.simulate_outage():
         response = await owner.get("/items")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 async def test_first_request_after_a_restart_succeeds(owner, database):

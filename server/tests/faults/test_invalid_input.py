@@ -10,6 +10,7 @@ from sqlmodel import delete
 
 from tests.support.factories import PASSWORD, insert_item
 from tests.support.pages import build_image
+from tests.support.responses import get_error
 from wishfall.application import create_routes
 from wishfall.body_limit import MAX_BODY_BYTES, MAX_UPLOAD_BYTES
 from wishfall.rate_limits.models import RateLimitWindow
@@ -50,7 +51,9 @@ def parse_operation(method, path, definition):
     locations = {entry["name"]: entry["in"] for entry in definition.get("parameters", [])}
     content = definition.get("requestBody", {}).get("content", {})
     for body in content.values():
-        schema = OPENAPI["components"]["schemas"][body["schema"]["$ref"].rpartition("/")[2]]
+        # An optional body is a union of its schema and null.
+        reference = body["schema"].get("anyOf", [body["schema"]])[0]["$ref"]
+        schema = OPENAPI["components"]["schemas"][reference.rpartition("/")[2]]
         locations |= dict.fromkeys(schema["properties"], "body")
     return Operation(method.upper(), path, locations, next(iter(content), None))
 
@@ -210,7 +213,7 @@ async def test_malformed_body_is_refused(send_request):
 async def test_oversized_body_is_refused(send_request):
     response = await send_request({}, content=b" " * (MAX_BODY_BYTES + 1))
 
-    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+    assert get_error(response) == (413, "request_too_large")
 
 
 async def test_oversized_upload_is_refused(owner, valid_values):
@@ -218,4 +221,4 @@ async def test_oversized_upload_is_refused(owner, valid_values):
 
     response = await owner.put(f"/items/{valid_values['item_id']}/photo", files={"photo": photo})
 
-    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+    assert get_error(response) == (413, "request_too_large")

@@ -7,8 +7,8 @@ import httpx
 import pytest
 
 from dev.statements import record_statements
-from tests.support.events import create_event, create_published_event, insert_items, reserve_gift
-from tests.support.factories import insert_item
+from tests.support.events import create_event, create_published_event, reserve_gift
+from tests.support.factories import insert_item, insert_items
 from tests.support.html import MARKUP, list_texts, parse_html
 from wishfall.application import create_app
 from wishfall.web.assets import ASSETS

@@ -11,10 +11,10 @@ from tests.support.events import (
     cancel_reservation,
     create_event,
     create_published_event,
-    get_error,
-    insert_items,
     reserve_gift,
 )
+from tests.support.factories import insert_items
+from tests.support.responses import get_error
 from wishfall.events.models import Reservation
 from wishfall.guest import router
 from wishfall.rate_limits.service import RateLimit

@@ -5,6 +5,7 @@ from sqlmodel import select
 
 from tests.support.factories import insert_item, insert_row
 from tests.support.pages import build_image
+from tests.support.responses import get_error
 from wishfall.events.models import Event, EventGift, Occasion
 
 
@@ -54,7 +55,7 @@ async def test_null_clears_prices(owner, item_path):
 async def test_price_needs_a_currency(owner, item_path):
     response = await owner.patch(item_path, json={"currency": None})
 
-    assert (response.status_code, response.json()["code"]) == (422, "currency_required")
+    assert get_error(response) == (422, "currency_required")
 
 
 async def test_typed_price_does_not_replace_the_observed_price(owner, tracked_item_path):
@@ -72,7 +73,7 @@ async def test_cleared_saved_price_returns_to_the_first_observed_price(owner, tr
 async def test_observed_currency_cannot_change(owner, tracked_item_path):
     response = await owner.patch(tracked_item_path, json={"currency": "EUR"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "currency_locked")
+    assert get_error(response) == (422, "currency_locked")
 
 
 async def test_detail_names_the_events_of_the_item(owner, gift):
@@ -137,7 +138,7 @@ async def test_corrupt_upload_keeps_the_photo(owner, tracked_item_path):
 
     response = await upload_photo(owner, tracked_item_path, b"corrupt")
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_photo")
+    assert get_error(response) == (422, "invalid_photo")
     assert (await owner.get(tracked_item_path)).json() == item_before
 
 
@@ -146,7 +147,7 @@ async def test_upload_to_an_unwritable_disk_has_its_own_code(owner, settings, it
 
     response = await upload_photo(owner, item_path, build_image())
 
-    assert (response.status_code, response.json()["code"]) == (503, "photo_storage_unavailable")
+    assert get_error(response) == (503, "photo_storage_unavailable")
 
 
 @pytest.mark.parametrize(
@@ -167,5 +168,5 @@ async def test_item_of_another_user_is_not_found(
 
     response = await other_user.request(method, item_path + suffix, **arguments)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
     assert (await owner.get(item_path)).json() == item_before

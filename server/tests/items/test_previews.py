@@ -8,6 +8,7 @@ from sqlmodel import select
 
 from tests.support.factories import insert_item, insert_row
 from tests.support.pages import build_product_page
+from tests.support.responses import get_error
 from wishfall.capture import reader
 from wishfall.capture.models import Preview
 from wishfall.capture.service import PREVIEW_RATE_LIMIT, delete_expired_previews
@@ -63,7 +64,7 @@ async def test_link_is_found_resolved_and_normalized(owner, store_server, produc
 async def test_text_without_a_link_is_refused(owner, text):
     response = await owner.post("/previews", json={"text": text})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_url")
+    assert get_error(response) == (422, "invalid_url")
 
 
 async def test_saved_link_gives_the_existing_item_without_a_fetch(

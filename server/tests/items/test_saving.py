@@ -9,8 +9,9 @@ import time_machine
 from PIL import Image
 from sqlmodel import select
 
-from tests.support.factories import insert_item
+from tests.support.factories import insert_item, insert_items
 from tests.support.pages import build_product_page
+from tests.support.responses import get_error
 from wishfall.accounts.models import Plan
 from wishfall.capture.service import (
     PREVIEW_LIFETIME,
@@ -27,10 +28,6 @@ UNREADABLE_URL = "https://shop.example/missing"
 
 def save_link(client, url, **fields):
     return client.post("/items", json={"url": url, **fields})
-
-
-async def insert_items(session, user, item_count, **columns):
-    return [await insert_item(session, user, **columns) for _ in range(item_count)]
 
 
 async def count_items(session):
@@ -139,7 +136,7 @@ async def test_price_typed_in_another_currency_is_kept_untracked(owner, product_
 async def test_invalid_input_is_refused(owner, url, fields, expected_code):
     response = await save_link(owner, url, **fields)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_variants_are_separate_items(owner):
@@ -155,7 +152,7 @@ async def test_limit_includes_bought_items(owner, session):
 
     response = await save_link(owner, UNREADABLE_URL)
 
-    assert (response.status_code, response.json()["code"]) == (402, "item_limit_reached")
+    assert get_error(response) == (402, "item_limit_reached")
     assert await count_items(session) == 20
 
 

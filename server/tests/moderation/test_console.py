@@ -5,9 +5,10 @@ import pytest
 import time_machine
 import typer
 
-from tests.support.events import create_event, get_error, report_event
+from tests.support.events import create_event, report_event
 from tests.support.factories import PASSWORD, insert_item
 from tests.support.html import MARKUP, list_texts, parse_html
+from tests.support.responses import get_error
 from wishfall.clock import get_now
 from wishfall.moderation.commands import set_moderator_role
 from wishfall.moderation.models import Report

@@ -3,8 +3,9 @@ from datetime import timedelta
 import time_machine
 from sqlmodel import select
 
-from tests.support.events import create_event, get_error, report_event
+from tests.support.events import create_event, report_event
 from tests.support.html import MARKUP
+from tests.support.responses import get_error
 from wishfall.clock import get_now
 from wishfall.mail import Mail
 from wishfall.moderation.models import Report

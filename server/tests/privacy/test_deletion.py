@@ -1,5 +1,6 @@
 from tests.privacy.sample_rows import fill_user_tables, is_owned_by_user, read_tables
 from tests.support.factories import PASSWORD, insert_row
+from tests.support.responses import get_error
 from wishfall.events.models import Event, EventState, Occasion
 
 
@@ -77,5 +78,5 @@ async def test_the_email_can_sign_up_again(owner, client):
 async def test_a_wrong_password_deletes_nothing(owner):
     response = await delete_account(owner, "not the password")
 
-    assert (response.status_code, response.json()["code"]) == (403, "wrong_password")
+    assert get_error(response) == (403, "wrong_password")
     assert (await owner.get("/account")).status_code == 200

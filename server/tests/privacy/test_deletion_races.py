@@ -7,9 +7,10 @@ import httpx
 import pytest
 from sqlalchemy import text
 
-from tests.support.events import create_event, get_error
+from tests.support.events import create_event
 from tests.support.factories import PASSWORD, insert_item
 from tests.support.pages import build_image, build_product_page
+from tests.support.responses import get_error
 from tests.support.tracking import URL, insert_tracked_item
 from wishfall.alerts.models import AlertKind
 from wishfall.alerts.rules import DetectedAlert

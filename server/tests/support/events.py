@@ -1,6 +1,6 @@
 """Builds events and reservations through the API."""
 
-from tests.support.factories import insert_item
+from tests.support.factories import insert_items
 
 GUEST_TOKEN = "a" * 32
 OTHER_GUEST_TOKEN = "b" * 32
@@ -19,10 +19,6 @@ async def create_event(user_client, items=(), actions=(), **fields):
     return response.raise_for_status().json()
 
 
-async def insert_items(session, user, item_count):
-    return [await insert_item(session, user, title=f"Gift {index}") for index in range(item_count)]
-
-
 async def create_published_event(session, user_client, gift_count=2, **fields):
     items = await insert_items(session, user_client.user, gift_count)
     return await create_event(user_client, items, ["publish"], **fields)
@@ -37,14 +33,11 @@ async def cancel_reservation(client, event, gift_index=0, token=GUEST_TOKEN):
     return await client.delete(
         f"{event['url']}/reserve",
         params={"giftId": event["gifts"][gift_index]["id"]},
-        headers={"X-Guest-Token": token},
+        # The page's script sends this content type without a body.
+        headers={"X-Guest-Token": token, "Content-Type": "application/json"},
     )
 
 
 async def report_event(client, event, token=GUEST_TOKEN, **fields):
     body = {"reason": "spam"} | fields
     return await client.post(f"{event['url']}/report", json=body, headers={"X-Guest-Token": token})
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -26,3 +26,10 @@ async def insert_item(session, user, **columns):
     columns = {"url": f"https://shop.example/p/{uuid4().hex}", "title": "Desk lamp"} | columns
     store = await get_or_create_store(session, columns["url"])
     return await insert_row(session, Item(user_id=user.id, store_id=store.id, **columns))
+
+
+async def insert_items(session, user, item_count, **columns):
+    return [
+        await insert_item(session, user, **{"title": f"Gift {index}"} | columns)
+        for index in range(item_count)
+    ]

@@ -33,11 +33,14 @@ async def run_checks(context):
     return await run_due_checks(context, request_interval_seconds=0)
 
 
-async def run_checks_now(context):
-    """Check every tracked item without waiting for its scheduled time."""
+async def mark_items_due(context):
     async with context.create_session() as session:
         await session.exec(update(Item).values(next_check_at=get_now()))
         await session.commit()
+
+
+async def run_checks_now(context):
+    await mark_items_due(context)
     return await run_checks(context)
 
 

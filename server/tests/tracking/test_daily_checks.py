@@ -99,6 +99,17 @@ async def test_lasting_promotion_raises_one_discount_alert(
     assert await list_alert_values(context) == [("discount", 130, 100)]
 
 
+async def test_30_day_price_above_the_price_confirms_a_discount(
+    context, store_server, item, check_next_day
+):
+    statement = "Najniższa cena z 30 dni przed obniżką: 130 zł"
+    store_server.add_response(URL, html=f"<h1>Desk lamp</h1><p>100 zł</p><p>{statement}</p>")
+
+    await check_next_day()
+
+    assert await list_alert_values(context) == [("discount", 130, 100)]
+
+
 async def test_restock_is_seen_after_a_sold_out_page_without_a_price(
     context, store_server, item, check_next_day
 ):

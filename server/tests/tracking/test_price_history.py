@@ -4,6 +4,7 @@ from decimal import Decimal
 import pytest
 
 from tests.support.factories import insert_item
+from tests.support.responses import get_error
 from tests.support.tracking import URL, list_alert_values, reload_item, serve_product
 from wishfall.clock import get_now
 from wishfall.items.models import ItemStatus
@@ -119,16 +120,30 @@ async def test_check_again_in_another_currency_starts_a_new_history(
     assert await list_alert_values(context) == []
 
 
+@pytest.mark.parametrize("column", ["saved_price", "target_price"])
+async def test_check_again_in_another_currency_keeps_a_typed_price(
+    context, session, owner, store_server, column
+):
+    item = await insert_item(session, owner.user, url=URL, currency="PLN", **{column: Decimal(120)})
+    serve_product(store_server, 95, currency="EUR")
+
+    response = await owner.post(f"/items/{item.id}/check")
+
+    item = await reload_item(context, item)
+    assert get_error(response) == (409, "currency_mismatch")
+    assert (getattr(item, column), item.currency) == (120, "PLN")
+
+
 async def test_check_again_reports_an_unreadable_page(owner, untracked_item):
     response = await owner.post(f"/items/{untracked_item.id}/check")
 
-    assert (response.status_code, response.json()["code"]) == (409, "price_unavailable")
+    assert get_error(response) == (409, "price_unavailable")
 
 
 async def test_check_again_is_refused_for_an_unreadable_store(owner, unsupported_item):
     response = await owner.post(f"/items/{unsupported_item.id}/check")
 
-    assert (response.status_code, response.json()["code"]) == (409, "store_not_trackable")
+    assert get_error(response) == (409, "store_not_trackable")
 
 
 async def test_check_again_does_not_fetch_a_tracked_item(owner, store_server, item):

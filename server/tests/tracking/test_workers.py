@@ -86,7 +86,7 @@ async def test_claim_of_a_dead_worker_is_recovered_when_its_lease_expires(
     assert await run_checks(context) == 1
 
 
-async def test_worker_killed_during_a_fetch_loses_nothing(
+async def test_worker_cancelled_during_a_fetch_loses_nothing(
     context, item, start_blocked_worker, time_machine
 ):
     worker, release = await start_blocked_worker()

@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter, Depends
 
 from wishfall.accounts import password_reset, reset_page, service, sessions
@@ -20,7 +22,7 @@ router.include_router(reset_page.router)
 ADDRESS_LIMIT = Depends(limit_attempts_per_address)
 
 
-@router.post("/auth/account", status_code=201, dependencies=[ADDRESS_LIMIT])
+@router.post("/auth/account", status_code=HTTPStatus.CREATED, dependencies=[ADDRESS_LIMIT])
 async def create_account(
     body: AccountCreation, session: SessionDep, context: ContextDep
 ) -> SessionTokens:
@@ -50,13 +52,15 @@ async def refresh_session(
     return tokens
 
 
-@router.post("/auth/sign-out", status_code=204)
+@router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
 async def revoke_session(body: RefreshTokenBody, session: SessionDep) -> None:
     await sessions.revoke_auth_session(session, body.refresh_token)
     await session.commit()
 
 
-@router.post("/auth/password-reset", status_code=204, dependencies=[ADDRESS_LIMIT])
+@router.post(
+    "/auth/password-reset", status_code=HTTPStatus.NO_CONTENT, dependencies=[ADDRESS_LIMIT]
+)
 async def request_password_reset(
     body: PasswordResetRequest, session: SessionDep, context: ContextDep
 ) -> None:

@@ -1,4 +1,5 @@
 from contextlib import suppress
+from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
@@ -30,13 +31,13 @@ async def count_unread_alerts(user: CurrentUser, session: SessionDep) -> UnreadA
     return UnreadAlertCount(count=await service.count_unread_alerts(session, user.id))
 
 
-@router.post("/alerts/read", status_code=204)
+@router.post("/alerts/read", status_code=HTTPStatus.NO_CONTENT)
 async def mark_all_alerts_read(user: CurrentUser, session: SessionDep) -> None:
     await service.mark_all_alerts_read(session, user.id)
     await session.commit()
 
 
-@router.post("/alerts/{alert_id}/read", status_code=204)
+@router.post("/alerts/{alert_id}/read", status_code=HTTPStatus.NO_CONTENT)
 async def mark_alert_read(alert_id: UUID, user: CurrentUser, session: SessionDep) -> None:
     await service.mark_alert_read(session, user.id, alert_id)
     await session.commit()

@@ -1,7 +1,8 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query, status
+from fastapi import APIRouter, Depends, Query
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.accounts.authentication import CurrentUser
@@ -54,7 +55,7 @@ async def list_events(
     return await queries.list_events(session, context.settings.public_url, user.id, cursor, limit)
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post("", status_code=HTTPStatus.CREATED)
 async def create_event(
     creation: EventCreation, user: CurrentUser, session: SessionDep, context: ContextDep
 ) -> EventDetail:
@@ -75,7 +76,7 @@ async def update_event(
     return await commit_event(session, context, event)
 
 
-@router.delete("/{event_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/{event_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_event(event: LockedEvent, session: SessionDep) -> None:
     """Deletes the event's gifts, reservations and reports, and keeps the items."""
     await service.delete_event(session, event)

@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
@@ -59,9 +60,9 @@ async def build_page_response(
             content = await load_page_content(session, slug, locale, is_preview=is_preview)
     except (exc.OperationalError, exc.TimeoutError) as error:
         logger.error("Loading a guest page failed: %s", error)
-        return render_error_page(locale, status.HTTP_503_SERVICE_UNAVAILABLE)
+        return render_error_page(locale, HTTPStatus.SERVICE_UNAVAILABLE)
     if content is None:
-        return render_error_page(locale, status.HTTP_404_NOT_FOUND)
+        return render_error_page(locale, HTTPStatus.NOT_FOUND)
     return render_event_page(content, locale, context.settings.public_url)
 
 
@@ -87,7 +88,7 @@ async def get_guest_state(
     return await service.load_guest_state(session, slug, token)
 
 
-@router.post("/e/{slug}/reserve", status_code=status.HTTP_201_CREATED)
+@router.post("/e/{slug}/reserve", status_code=HTTPStatus.CREATED)
 async def reserve_gift(
     slug: TextParameter,
     creation: ReservationCreation,
@@ -101,7 +102,7 @@ async def reserve_gift(
     return OwnReservation(gift_id=creation.gift_id)
 
 
-@router.delete("/e/{slug}/reserve", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/e/{slug}/reserve", status_code=HTTPStatus.NO_CONTENT)
 async def cancel_reservations(
     slug: TextParameter,
     token: GuestToken,
@@ -116,7 +117,7 @@ async def cancel_reservations(
     await session.commit()
 
 
-@router.post("/e/{slug}/report", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/e/{slug}/report", status_code=HTTPStatus.NO_CONTENT)
 async def report_event(
     slug: TextParameter,
     creation: ReportCreation,

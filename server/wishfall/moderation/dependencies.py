@@ -1,8 +1,9 @@
 """Route dependencies of the console."""
 
+from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import Cookie, Depends, Form, HTTPException, status
+from fastapi import Cookie, Depends, Form, HTTPException
 
 from wishfall.accounts.models import User
 from wishfall.context import ContextDep, SessionDep
@@ -19,7 +20,7 @@ async def get_current_moderator(
 ) -> User:
     moderator = await find_moderator(session, context.settings, cookie)
     if moderator is None:
-        raise HTTPException(status.HTTP_303_SEE_OTHER, headers={"Location": SIGN_IN_PATH})
+        raise HTTPException(HTTPStatus.SEE_OTHER, headers={"Location": SIGN_IN_PATH})
     return moderator
 
 

@@ -1,9 +1,10 @@
 """The admin console: server-rendered pages and forms, with no script."""
 
+from http import HTTPStatus
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Response, status
+from fastapi import APIRouter, Depends, Form, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from wishfall.accounts.errors import InvalidCredentialsError
@@ -42,7 +43,7 @@ def render_sign_in_page(
 
 
 def redirect_with_outcome(outcome: Outcome) -> RedirectResponse:
-    return RedirectResponse(f"/admin?outcome={outcome}", status.HTTP_303_SEE_OTHER)
+    return RedirectResponse(f"/admin?outcome={outcome}", HTTPStatus.SEE_OTHER)
 
 
 async def load_layout_values(
@@ -78,7 +79,7 @@ async def sign_in_moderator(
     settings = context.settings
     if not authentication.is_csrf_token_valid(settings, cookie, csrf_token):
         message = "This form has expired. Allow cookies and try again."
-        return render_sign_in_page(settings, cookie, email, message, status.HTTP_403_FORBIDDEN)
+        return render_sign_in_page(settings, cookie, email, message, HTTPStatus.FORBIDDEN)
     try:
         new_cookie = await authentication.start_console_session(session, settings, email, password)
     except InvalidCredentialsError as error:
@@ -88,7 +89,7 @@ async def sign_in_moderator(
         message = "Too many attempts. Try again in 15 minutes."
         return render_sign_in_page(settings, cookie, email, message, error.status_code)
     await session.commit()
-    response = RedirectResponse("/admin", status.HTTP_303_SEE_OTHER)
+    response = RedirectResponse("/admin", HTTPStatus.SEE_OTHER)
     authentication.set_console_cookie(response, settings, new_cookie)
     return response
 
@@ -99,7 +100,7 @@ async def sign_out_moderator(
 ) -> RedirectResponse:
     await authentication.end_console_session(session, context.settings, cookie)
     await session.commit()
-    return RedirectResponse(SIGN_IN_PATH, status.HTTP_303_SEE_OTHER)
+    return RedirectResponse(SIGN_IN_PATH, HTTPStatus.SEE_OTHER)
 
 
 @router.get("")

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from http import HTTPStatus
 
 from fastapi import APIRouter, Response
 
@@ -23,7 +24,7 @@ async def export_account(
     return await build_export(session, user, context.settings.public_url)
 
 
-@router.post("/account/deletion", status_code=204)
+@router.post("/account/deletion", status_code=HTTPStatus.NO_CONTENT)
 async def delete_account(
     body: AccountDeletion, user: CurrentUser, session: SessionDep, context: ContextDep
 ) -> None:

@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -16,7 +17,7 @@ async def list_stores(user: CurrentUser, session: SessionDep) -> list[DealStore]
     return await follows.list_deal_stores(session, user.id)
 
 
-@router.patch("/stores/{store_id}/follow", status_code=204)
+@router.patch("/stores/{store_id}/follow", status_code=HTTPStatus.NO_CONTENT)
 async def update_store_follow(
     store_id: UUID, body: StoreFollowUpdate, user: CurrentUser, session: SessionDep
 ) -> None:

@@ -7,3 +7,7 @@ class StoreNotTrackableError(ConflictError):
 
 class PriceUnavailableError(ConflictError):
     code = "price_unavailable"
+
+
+class CurrencyMismatchError(ConflictError):
+    code = "currency_mismatch"

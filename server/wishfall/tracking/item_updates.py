@@ -18,6 +18,10 @@ def get_observed_state(item: Item) -> ObservedState:
     return ObservedState(item.current_price, item.currency, item.in_stock, item.discount_confirmed)
 
 
+def has_typed_price(item: Item) -> bool:
+    return item.target_price is not None or item.saved_price != item.first_observed_price
+
+
 def clear_incomparable_prices(item: Item, observation: PriceObservation) -> None:
     """An item has one currency, so its amounts cannot outlast a restart in another one."""
     if not observation.is_comparable_with(item.currency):

@@ -1,12 +1,11 @@
 """What one read of a product page establishes about its price and stock."""
 
 from dataclasses import dataclass
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
 from wishfall.capture.extraction import ExtractedProduct
-from wishfall.tables import MAX_PRICE
+from wishfall.money import round_price
 
-CENT = Decimal("0.01")
 LARGE_CHANGE_RATIO = Decimal("0.6")
 
 
@@ -29,20 +28,14 @@ class PriceObservation:
         return currency is None or self.currency is None or self.currency == currency
 
 
-def convert_to_column_price(amount: Decimal | None) -> Decimal | None:
-    """Round as the database does, so that an unchanged price compares equal to the stored one."""
-    if amount is None or not CENT <= amount <= MAX_PRICE:
-        return None
-    return amount.quantize(CENT, ROUND_HALF_UP)
-
-
 def create_observation(product: ExtractedProduct) -> PriceObservation | None:
     """Return None for a page that is blocked or gives nothing to track."""
     if product.is_blocked:
         return None
-    price = convert_to_column_price(product.price)
+    price = round_price(product.price)
     if price is not None and product.currency is not None:
-        prior_price = convert_to_column_price(product.prior_price)
+        # Many EU stores state only the 30-day price, which the law defines as the prior price.
+        prior_price = round_price(product.prior_price or product.lowest30)
         return PriceObservation(price, product.currency, product.in_stock, prior_price)
     if product.in_stock is False:
         # Many stores hide the price of a sold-out product, and its restock must still be seen.

@@ -4,17 +4,23 @@ import asyncio
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.capture.fetcher import Fetcher
 from wishfall.clock import get_now
-from wishfall.errors import NotFoundError
 from wishfall.items.models import Item
 from wishfall.rate_limits.service import RateLimit
 from wishfall.stores.models import Store
-from wishfall.tracking.errors import PriceUnavailableError, StoreNotTrackableError
-from wishfall.tracking.item_updates import apply_observation, clear_incomparable_prices
+from wishfall.tracking.errors import (
+    CurrencyMismatchError,
+    PriceUnavailableError,
+    StoreNotTrackableError,
+)
+from wishfall.tracking.item_updates import (
+    apply_observation,
+    clear_incomparable_prices,
+    has_typed_price,
+)
 from wishfall.tracking.leases import DueUrl
 from wishfall.tracking.observations import PriceObservation
 from wishfall.tracking.reading import CheckResult, StoreReader
@@ -34,18 +40,6 @@ async def start_tracking(session: AsyncSession, item: Item, observation: PriceOb
         session.add(first_point)
 
 
-async def get_item_with_store(
-    session: AsyncSession, user_id: UUID, item_id: UUID, *, lock: bool = False
-) -> tuple[Item, Store]:
-    query = select(Item, Store).join(Store).where(Item.id == item_id, Item.user_id == user_id)
-    if lock:
-        query = query.with_for_update(of=Item, key_share=True)
-    row = (await session.exec(query.execution_options(populate_existing=lock))).one_or_none()
-    if row is None:
-        raise NotFoundError(f"Item {item_id} does not exist.")
-    return row
-
-
 async def read_item_page(fetcher: Fetcher, item: Item, store: Store) -> CheckResult:
     if not store.price_readable:
         raise StoreNotTrackableError(f"Prices of store {store.domain} are not readable.")
@@ -62,6 +56,11 @@ async def resume_tracking(session: AsyncSession, item: Item, result: CheckResult
     """Record a manual check of the locked `item`, and return the IDs of the new alerts."""
     if result.observation is None:
         raise PriceUnavailableError(f"The page of item {item.id} gave no reliable price.")
+    if has_typed_price(item) and not result.observation.is_comparable_with(item.currency):
+        raise CurrencyMismatchError(
+            f"The page is in {result.observation.currency}, but savedPrice or targetPrice is in "
+            f"{item.currency}. Clear them to restart tracking."
+        )
     clear_incomparable_prices(item, result.observation)
     recorder = CheckRecorder(session)
     recorder.record_result(item, result)
