@@ -96,14 +96,14 @@ async def seed_wishlist(
 
     semaphore = asyncio.Semaphore(CONCURRENT_SAVE_COUNT)
 
-    async def save_in_turn(index: int, seed: SeedItem) -> None:
+    async def save_with_concurrency_limit(index: int, seed: SeedItem) -> None:
         async with semaphore:
             age = newest_age + timedelta(days=index)
             await save_seed_item(context, user.id, seed, collection_ids, age)
 
     async with asyncio.TaskGroup() as task_group:
         for index, seed in enumerate(seeds):
-            task_group.create_task(save_in_turn(index, seed))
+            task_group.create_task(save_with_concurrency_limit(index, seed))
 
 
 async def save_seed_item(

@@ -13,7 +13,7 @@ stock_states = st.sampled_from([True, False, None])
 observations = st.builds(PriceObservation, prices, st.just("PLN"), stock_states, st.none() | prices)
 
 
-def observe(price, **fields):
+def build_observation(price, **fields):
     return PriceObservation(Decimal(price), "PLN", **fields)
 
 
@@ -46,13 +46,13 @@ def test_drop_needs_one_percent_or_one_currency_unit(old_price, new_price, expec
 
 
 def test_drop_carries_the_previous_and_the_new_price():
-    assert detect_between(observe(90), observe(80)) == [
+    assert detect_between(build_observation(90), build_observation(80)) == [
         DetectedAlert(AlertKind.DROP, Decimal(90), Decimal(80), "PLN")
     ]
 
 
 def test_first_observed_price_is_not_a_drop():
-    assert detect_alerts(ObservedState(price=None, currency="PLN"), observe(80)) == []
+    assert detect_alerts(ObservedState(price=None, currency="PLN"), build_observation(80)) == []
 
 
 @pytest.mark.parametrize(
@@ -60,32 +60,43 @@ def test_first_observed_price_is_not_a_drop():
     [(310, 283, 290), (310, 290, 290), (310, 291, None), (283, 270, None), (290, 280, None)],
 )
 def test_only_the_drop_that_reaches_the_target_names_it(old_price, new_price, expected):
-    [alert] = detect_between(observe(old_price), observe(new_price), Decimal(290))
+    [alert] = detect_between(
+        build_observation(old_price), build_observation(new_price), Decimal(290)
+    )
 
     assert alert.reached_target_price == expected
 
 
 def test_discount_carries_the_published_prior_price():
-    assert detect_between(observe(100), observe(100, prior_price=Decimal(130))) == [
-        DetectedAlert(AlertKind.DISCOUNT, Decimal(130), Decimal(100), "PLN")
-    ]
+    assert detect_between(
+        build_observation(100), build_observation(100, prior_price=Decimal(130))
+    ) == [DetectedAlert(AlertKind.DISCOUNT, Decimal(130), Decimal(100), "PLN")]
 
 
 @pytest.mark.parametrize("prior_price", [100, 90])
 def test_prior_price_that_is_not_higher_is_no_discount(prior_price):
-    assert detect_between(observe(100), observe(100, prior_price=Decimal(prior_price))) == []
+    assert (
+        detect_between(
+            build_observation(100), build_observation(100, prior_price=Decimal(prior_price))
+        )
+        == []
+    )
 
 
 @given(before=stock_states, after=stock_states)
 def test_restock_is_only_false_to_true(before, after):
-    alerts = detect_between(observe(100, in_stock=before), observe(100, in_stock=after))
+    alerts = detect_between(
+        build_observation(100, in_stock=before), build_observation(100, in_stock=after)
+    )
 
     expected = [AlertKind.RESTOCK] if (before, after) == (False, True) else []
     assert [alert.kind for alert in alerts] == expected
 
 
-def test_priceless_page_raises_no_alert():
-    assert detect_between(observe(100), PriceObservation(None, None, in_stock=False)) == []
+def test_page_without_a_price_raises_no_alert():
+    assert (
+        detect_between(build_observation(100), PriceObservation(None, None, in_stock=False)) == []
+    )
 
 
 @given(observation=observations)

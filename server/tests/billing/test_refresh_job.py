@@ -6,7 +6,7 @@ import time_machine
 
 from tests.billing.fake_stores import get_time_after
 from tests.billing.purchases import GRANTED, get_plan, submit_receipt
-from tests.support.factories import insert_item
+from tests.support.factories import insert_items
 from wishfall.billing.jobs import refresh_due_subscriptions
 
 
@@ -135,7 +135,7 @@ async def test_after_a_refund_items_stay_and_saving_waits_for_19(
     owner, app_store, run_job_at, session
 ):
     await submit_receipt(owner, "apple", app_store.set_subscription())
-    items = [await insert_item(session, owner.user) for _ in range(21)]
+    items = await insert_items(session, owner.user, 21)
     app_store.set_subscription(status=5)
     await run_job_at(get_time_after(hours=25))
 

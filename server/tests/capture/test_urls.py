@@ -103,14 +103,14 @@ def test_store_domain_has_no_www_and_no_port():
 
 
 URL_TOKENS = ["/", "?", "&", "=", "#", "%", "%2f", ":~:", "!", " ", "ä", "utm_a", "dp/B012345678"]
-awkward_urls = st.builds(
+edge_case_urls = st.builds(
     lambda origin, tokens: origin + "".join(tokens),
     st.sampled_from(["https://shop.example", "www.amazon.de", "http://Ä.example:80", ""]),
     st.lists(st.sampled_from(URL_TOKENS) | st.text(max_size=3), max_size=12),
 )
 
 
-@given(provisional.urls() | awkward_urls)
+@given(provisional.urls() | edge_case_urls)
 def test_normalize_url_is_idempotent(url):
     normalized_url = None
     with suppress(InvalidUrlError):

@@ -10,10 +10,10 @@ from wishfall.localization import BABEL_LOCALES, Locale, format_price, negotiate
 
 MESSAGE_DIRECTORIES = sorted(Path(wishfall.__file__).parent.glob("*/messages"))
 
-each_catalog = pytest.mark.parametrize(
+parametrize_catalogs = pytest.mark.parametrize(
     "directory", MESSAGE_DIRECTORIES, ids=lambda directory: directory.parent.name
 )
-each_locale = pytest.mark.parametrize("locale", Locale)
+parametrize_locales = pytest.mark.parametrize("locale", Locale)
 
 
 def load_messages(directory, locale):
@@ -57,8 +57,8 @@ def test_format_price(amount, currency, locale, expected):
     assert format_price(Decimal(amount), currency, locale) == expected.replace(" ", "\xa0")
 
 
-@each_catalog
-@each_locale
+@parametrize_catalogs
+@parametrize_locales
 def test_catalog_has_the_keys_and_placeholders_of_english(directory, locale):
     english, translated = (
         {key: collect_placeholders(message) for key, message in messages.items()}
@@ -68,8 +68,8 @@ def test_catalog_has_the_keys_and_placeholders_of_english(directory, locale):
     assert translated == english
 
 
-@each_catalog
-@each_locale
+@parametrize_catalogs
+@parametrize_locales
 def test_plural_messages_have_every_category_of_the_language(directory, locale):
     categories = {BABEL_LOCALES[locale].plural_form(count) for count in range(200)}
 

@@ -26,10 +26,6 @@ def served_photo(store_server):
     store_server.add_response(PHOTO_URL, content=build_image())
 
 
-def count_photo_files(settings):
-    return len(list(settings.media_directory.rglob("*.jpg")))
-
-
 async def test_percentage_is_measured_from_the_30_day_price_on_the_page(
     publishing_store, store_server
 ):
@@ -144,7 +140,7 @@ async def test_deals_past_the_first_batch_are_completed(feed_store, monkeypatch)
 @pytest.mark.usefixtures("served_photo")
 @pytest.mark.parametrize(("next_price", "expected_counts"), [(100, (0, 0)), (75, (1, 2))])
 async def test_cleanup_deletes_only_an_ended_deal_and_its_photo_files(
-    feed_store, context, session, settings, clock, next_price, expected_counts
+    feed_store, context, session, list_photo_files, clock, next_price, expected_counts
 ):
     await feed_store.import_offers(build_offer(75, 100, picture=PHOTO_URL))
     await feed_store.import_offers(build_offer(next_price, 100))
@@ -153,7 +149,7 @@ async def test_cleanup_deletes_only_an_ended_deal_and_its_photo_files(
     await delete_ended_deals(context)
 
     deal_count = len((await session.exec(select(Deal.id))).all())
-    assert (deal_count, count_photo_files(settings)) == expected_counts
+    assert (deal_count, len(list_photo_files())) == expected_counts
 
 
 @pytest.mark.parametrize(("unseen_day_count", "expected_urls"), [(30, [LAMP_URL]), (31, [])])

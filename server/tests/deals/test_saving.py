@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.deals.factories import LAMP_URL, insert_deals
-from tests.support.factories import insert_item
+from tests.support.factories import insert_item, insert_items
 from tests.support.pages import build_image, build_product_page
 from tests.support.responses import get_error
 from wishfall.clock import get_now
@@ -65,18 +65,19 @@ async def test_duplicate_returns_the_existing_item(owner, deal, session):
 
 
 async def test_21st_item_is_refused_on_the_free_plan(owner, deal, session):
-    for _ in range(20):
-        await insert_item(session, owner.user)
+    await insert_items(session, owner.user, 20)
 
     response = await owner.post(f"/deals/{deal.id}/save")
 
     assert get_error(response) == (402, "item_limit_reached")
 
 
-async def test_ended_or_deleted_deal_cannot_be_saved(owner, deal, session):
+async def test_ended_deal_cannot_be_saved(owner, deal, session):
     deal.expires_at = get_now()
     await session.commit()
 
-    for deal_id in (deal.id, uuid4()):
-        response = await owner.post(f"/deals/{deal_id}/save")
-        assert get_error(response) == (404, "deal_ended")
+    assert get_error(await owner.post(f"/deals/{deal.id}/save")) == (404, "deal_ended")
+
+
+async def test_deleted_deal_cannot_be_saved(owner):
+    assert get_error(await owner.post(f"/deals/{uuid4()}/save")) == (404, "deal_ended")

@@ -84,12 +84,20 @@ async def test_deleting_an_event_keeps_its_items(owner, session):
 
 @pytest.mark.parametrize(
     ("method", "suffix"),
-    [("GET", ""), ("PATCH", ""), ("DELETE", ""), ("POST", "/publish"), ("GET", "/gift-candidates")],
+    [
+        *((method, "") for method in ("GET", "PATCH", "DELETE")),
+        *(("POST", f"/{action}") for action in ("publish", "pause", "resume", "finish")),
+        ("GET", "/gift-candidates"),
+        ("POST", "/gifts"),
+        ("PUT", "/gifts/order"),
+        ("DELETE", "/gifts/{id}"),
+    ],
 )
-async def test_event_of_another_user_is_not_found(owner, other_user, method, suffix):
-    event = await create_event(owner)
+async def test_event_of_another_user_is_not_found(owner, other_user, session, method, suffix):
+    event = await create_published_event(session, owner)
+    path = f"/events/{event['id']}" + suffix.format(**event["gifts"][0])
 
-    response = await other_user.request(method, f"/events/{event['id']}{suffix}", json={})
+    response = await other_user.request(method, path, json={})
 
     assert get_error(response) == (404, "not_found")
 

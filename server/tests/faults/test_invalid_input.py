@@ -63,12 +63,16 @@ OPERATIONS = [
     for path, definitions in OPENAPI["paths"].items()
     for method, definition in definitions.items()
 ]
-JSON_OPERATIONS = [each for each in OPERATIONS if each.media_type == "application/json"]
-PARAMETER_OPERATIONS = [each for each in OPERATIONS if each.list_names("path", "query", "header")]
-CURSOR_OPERATIONS = [each for each in OPERATIONS if "cursor" in each.locations]
+JSON_OPERATIONS = [
+    operation for operation in OPERATIONS if operation.media_type == "application/json"
+]
+PARAMETER_OPERATIONS = [
+    operation for operation in OPERATIONS if operation.list_names("path", "query", "header")
+]
+CURSOR_OPERATIONS = [operation for operation in OPERATIONS if "cursor" in operation.locations]
 
 
-def for_operations(operations):
+def parametrize_operations(operations):
     return pytest.mark.parametrize(
         "operation", operations, ids=lambda operation: f"{operation.method} {operation.path}"
     )
@@ -153,34 +157,34 @@ async def find_violations(send_request, names, values, is_expected):
     ]
 
 
-@for_operations(JSON_OPERATIONS)
+@parametrize_operations(JSON_OPERATIONS)
 async def test_valid_values_pass_validation(send_request):
     """Otherwise the tests below would stop at a field other than the one that they vary."""
     assert "invalid_request" not in (await send_request({})).text
 
 
-@for_operations(JSON_OPERATIONS)
+@parametrize_operations(JSON_OPERATIONS)
 async def test_invalid_field_is_refused(send_request, operation):
     names = operation.list_names("body")
 
     assert await find_violations(send_request, names, REFUSED_VALUES, is_refusal) == []
 
 
-@for_operations(JSON_OPERATIONS)
+@parametrize_operations(JSON_OPERATIONS)
 async def test_unusual_field_causes_no_server_error(send_request, operation):
     names = operation.list_names("body")
 
     assert await find_violations(send_request, names, UNUSUAL_VALUES, is_handled) == []
 
 
-@for_operations(PARAMETER_OPERATIONS)
+@parametrize_operations(PARAMETER_OPERATIONS)
 async def test_invalid_parameter_is_refused(send_request, operation):
     names = operation.list_names("path", "query", "header")
 
     assert await find_violations(send_request, names, REFUSED_TEXTS, is_refusal) == []
 
 
-@for_operations(PARAMETER_OPERATIONS)
+@parametrize_operations(PARAMETER_OPERATIONS)
 async def test_unusual_parameter_causes_no_server_error(send_request, operation):
     names = operation.list_names("path", "query", "header")
     texts = [text for text in UNUSUAL_TEXTS if text]
@@ -188,7 +192,7 @@ async def test_unusual_parameter_causes_no_server_error(send_request, operation)
     assert await find_violations(send_request, names, texts, is_handled) == []
 
 
-@for_operations(CURSOR_OPERATIONS)
+@parametrize_operations(CURSOR_OPERATIONS)
 async def test_forged_cursor_causes_no_server_error(send_request):
     sort_keys = [
         sort_key
@@ -200,7 +204,7 @@ async def test_forged_cursor_causes_no_server_error(send_request):
     assert await find_violations(send_request, ["cursor"], cursors, is_handled) == []
 
 
-@for_operations(JSON_OPERATIONS)
+@parametrize_operations(JSON_OPERATIONS)
 async def test_malformed_body_is_refused(send_request):
     bodies = [b"{", b"[]", b"\xff\xfe\xfd", b"[" * 100_000, b'{"a":' + b"9" * 10_000 + b"}"]
 
@@ -209,7 +213,7 @@ async def test_malformed_body_is_refused(send_request):
     assert [is_refusal(response) for response in responses] == [True] * len(bodies)
 
 
-@for_operations(JSON_OPERATIONS)
+@parametrize_operations(JSON_OPERATIONS)
 async def test_oversized_body_is_refused(send_request):
     response = await send_request({}, content=b" " * (MAX_BODY_BYTES + 1))
 

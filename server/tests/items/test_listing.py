@@ -38,8 +38,8 @@ async def priced_items(owner, session):
     columns_by_title = {
         "halved": build_price_columns(100, 50),
         "hryvnia": build_price_columns(3000, 2000, "UAH"),
-        "dearer": build_price_columns(10, 20),
-        "priceless": {},
+        "increased": build_price_columns(10, 20),
+        "unpriced": {},
         "typed": {"saved_price": Decimal(30), "currency": "PLN"},
     }
     for title, columns in columns_by_title.items():
@@ -50,9 +50,9 @@ async def priced_items(owner, session):
 @pytest.mark.parametrize(
     ("sort", "expected_titles"),
     [
-        ("newest", ["typed", "priceless", "dearer", "hryvnia", "halved"]),
-        ("biggest_drop", ["halved", "hryvnia", "typed", "priceless", "dearer"]),
-        ("price", ["dearer", "typed", "halved", "hryvnia", "priceless"]),
+        ("newest", ["typed", "unpriced", "increased", "hryvnia", "halved"]),
+        ("biggest_drop", ["halved", "hryvnia", "typed", "unpriced", "increased"]),
+        ("price", ["increased", "typed", "halved", "hryvnia", "unpriced"]),
     ],
 )
 async def test_sort_order(owner, sort, expected_titles):

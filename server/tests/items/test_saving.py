@@ -168,11 +168,11 @@ async def test_duplicate_of_a_short_link_is_returned_at_the_limit(
     assert (response.status_code, response.json()["id"]) == (200, str(item.id))
 
 
-@pytest.mark.parametrize(("days_left", "expected_status"), [(1, 201), (-1, 402)])
+@pytest.mark.parametrize(("remaining_day_count", "expected_status"), [(1, 201), (-1, 402)])
 async def test_pro_plan_lifts_the_limit_until_it_expires(
-    create_user_client, session, days_left, expected_status
+    create_user_client, session, remaining_day_count, expected_status
 ):
-    expires_at = get_now() + timedelta(days=days_left)
+    expires_at = get_now() + timedelta(days=remaining_day_count)
     client = await create_user_client(plan=Plan.PRO, pro_expires_at=expires_at)
     await insert_items(session, client.user, 20)
 

@@ -107,11 +107,12 @@ async def test_change_over_sixty_percent_needs_a_second_fetch_that_agrees(
     assert (await reload_item(context, item)).current_price == expected_price
 
 
-async def test_redirect_to_the_home_page_is_a_failed_check(
-    context, store_server, item, check_next_day
+@pytest.mark.parametrize("location", ["https://shop.example/", "https://shop.example/lighting"])
+async def test_redirect_away_from_the_product_is_a_failed_check(
+    context, store_server, item, check_next_day, location
 ):
-    store_server.add_response(URL, 301, headers={"Location": "/"})
-    serve_product(store_server, 80, url="https://shop.example/")
+    store_server.add_response(URL, 301, headers={"Location": location})
+    serve_product(store_server, 80, url=location)
 
     await check_next_day()
 

@@ -9,7 +9,7 @@ class PurchaseOwnedByAnotherAccountError(ConflictError):
     code = "purchase_owned_by_another_account"
 
 
-class StoreUnavailableError(ServiceUnavailableError):
+class AppStoreUnavailableError(ServiceUnavailableError):
     code = "app_store_unavailable"
 
 

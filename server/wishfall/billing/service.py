@@ -9,10 +9,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from wishfall.accounts.models import Plan, User
 from wishfall.billing.errors import (
+    AppStoreUnavailableError,
     BillingNotConfiguredError,
     PurchaseOwnedByAnotherAccountError,
     PurchaseRefusedError,
-    StoreUnavailableError,
 )
 from wishfall.billing.models import PERIOD_BY_PRODUCT_ID, AppStore, Subscription, SubscriptionStatus
 from wishfall.billing.schedule import get_next_refresh_time
@@ -58,7 +58,7 @@ async def refresh_subscription(
     if owner_id and state.is_active and state.needs_acknowledgement:
         try:
             await verifier.acknowledge(reference, state.product_id)
-        except StoreUnavailableError as error:
+        except AppStoreUnavailableError as error:
             # The daily refresh tries again, within the three days that Google allows.
             logger.warning("Acknowledging a purchase failed: %s", error)
     return owner_id

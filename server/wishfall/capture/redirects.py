@@ -1,9 +1,14 @@
 """Rules for the address that a product link leads to."""
 
+import re
 from urllib.parse import unquote, urlsplit
 
 from wishfall.capture.errors import FetchFailure
-from wishfall.capture.urls import InvalidUrlError, get_store_domain, normalize_url
+from wishfall.capture.extraction.text import calculate_similarity
+from wishfall.capture.urls import InvalidUrlError, get_slug, get_store_domain, normalize_url
+
+_MIN_SLUG_SIMILARITY = 0.5
+_FILE_EXTENSION = re.compile(r"\.[a-z]{3,4}$")
 
 
 def classify_redirect(requested_url: str, final_url: str) -> FetchFailure | None:
@@ -20,6 +25,20 @@ def classify_redirect(requested_url: str, final_url: str) -> FetchFailure | None
     return None
 
 
+def is_same_product(saved_url: str, final_url: str) -> bool:
+    """Stores also send a withdrawn product to its category or successor, whose price differs.
+
+    A renamed product keeps its identifier or most words of its slug. A link to another domain is
+    a short link, whose slug says nothing.
+    """
+    slug = _get_slug_stem(saved_url)
+    return (
+        not _is_same_store(saved_url, final_url)
+        or slug in unquote(final_url).casefold()
+        or calculate_similarity(slug, _get_slug_stem(final_url)) >= _MIN_SLUG_SIMILARITY
+    )
+
+
 def normalize_redirect_target(requested_url: str, target_url: str) -> str:
     try:
         return normalize_url(target_url)
@@ -33,6 +52,10 @@ def choose_unread_url(requested_url: str, last_url: str) -> str:
     if _is_same_store(requested_url, target_url) or classify_redirect(requested_url, target_url):
         return requested_url
     return target_url
+
+
+def _get_slug_stem(url: str) -> str:
+    return _FILE_EXTENSION.sub("", get_slug(urlsplit(url).path))
 
 
 def _is_same_store(first_url: str, second_url: str) -> bool:

@@ -88,6 +88,12 @@ def get_store_domain(url: str) -> str:
     return _encode_host(_split_url(url)).removeprefix("www.")
 
 
+def get_slug(url: str) -> str:
+    """Return the last path segment of an absolute or relative `url`, decoded and in lowercase."""
+    path = url.partition("#")[0].partition("?")[0]
+    return unquote(path.rstrip("/").rpartition("/")[2]).casefold()
+
+
 def _trim_punctuation(url: str) -> str:
     url = url.rstrip(_TRAILING_PUNCTUATION)
     for closing, opening in _OPENING_BRACKETS.items():

@@ -10,6 +10,7 @@ from datetime import datetime, timedelta
 from wishfall.capture.errors import FetchError, FetchFailure
 from wishfall.capture.fetcher import Fetcher
 from wishfall.capture.pages import fetch_product_page
+from wishfall.capture.redirects import is_same_product
 from wishfall.clock import get_now
 from wishfall.tracking.leases import LEASE_DURATION, DueUrl
 from wishfall.tracking.observations import PriceObservation, create_observation, is_large_change
@@ -96,7 +97,7 @@ class StoreReader:
             # A page that triggers a defect must not block the store's other pages every day.
             logger.exception("Reading a product page raised an unexpected error")
             return None
-        return create_observation(page.product)
+        return create_observation(page.product) if is_same_product(url, page.url) else None
 
 
 def needs_confirmation(observation: PriceObservation, due_url: DueUrl) -> bool:

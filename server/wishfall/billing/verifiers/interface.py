@@ -29,7 +29,7 @@ class SubscriptionState:
 
 
 class ReceiptVerifier(Protocol):
-    """Methods raise `PurchaseRefusedError`, or `StoreUnavailableError` when a retry can help."""
+    """Methods raise `PurchaseRefusedError`, or `AppStoreUnavailableError` when a retry can help."""
 
     def read_receipt(self, receipt: str) -> SubscriptionReference: ...
 

@@ -7,7 +7,7 @@ import httpx
 from pydantic import BaseModel, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
 
-from wishfall.billing.errors import PurchaseRefusedError, StoreUnavailableError
+from wishfall.billing.errors import AppStoreUnavailableError, PurchaseRefusedError
 
 # A Google purchase takes up to three requests, which together must beat the app's 15 s timeout.
 REQUEST_TIMEOUT_SECONDS = 4
@@ -29,12 +29,12 @@ async def send_request(
         async with httpx.AsyncClient(transport=transport) as client:
             return await client.send(request)
     except httpx.HTTPError as error:
-        raise StoreUnavailableError(f"{request.url.host}: {type(error).__name__}") from None
+        raise AppStoreUnavailableError(f"{request.url.host}: {type(error).__name__}") from None
 
 
 def require_success(response: httpx.Response) -> None:
     if not response.is_success:
-        raise StoreUnavailableError(f"{response.url.host} answered {response.status_code}")
+        raise AppStoreUnavailableError(f"{response.url.host} answered {response.status_code}")
 
 
 def parse_response(response: httpx.Response, model: type[ModelT]) -> ModelT:
@@ -42,7 +42,7 @@ def parse_response(response: httpx.Response, model: type[ModelT]) -> ModelT:
     try:
         return model.model_validate_json(response.content)
     except ValidationError:
-        raise StoreUnavailableError(f"{response.url.host} sent no {model.__name__}") from None
+        raise AppStoreUnavailableError(f"{response.url.host} sent no {model.__name__}") from None
 
 
 def parse_purchase_response(response: httpx.Response, model: type[ModelT]) -> ModelT:

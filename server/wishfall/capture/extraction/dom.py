@@ -43,7 +43,7 @@ def get_names(element: Element) -> str:
     return _CAMEL_CASE_BOUNDARY.sub("-", names).lower()
 
 
-def get_lineage(element: Element, depth: int) -> list[Element]:
+def get_self_and_ancestors(element: Element, depth: int) -> list[Element]:
     """Return `element` and its nearest ancestors, `depth` elements at most."""
     return list(islice(chain([element], element.iterancestors()), depth))
 
@@ -70,5 +70,5 @@ def is_struck_through(element: Element) -> bool:
         ancestor.tag in _STRIKETHROUGH_TAGS
         or ancestor.get("data-a-strike") == "true"
         or _STRIKETHROUGH_STYLE.search(f"{ancestor.get('class')} {ancestor.get('style')}")
-        for ancestor in get_lineage(element, _STRIKETHROUGH_DEPTH)
+        for ancestor in get_self_and_ancestors(element, _STRIKETHROUGH_DEPTH)
     )

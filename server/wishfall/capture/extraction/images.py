@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from itertools import islice
 from urllib.parse import urlsplit
 
-from wishfall.capture.extraction.dom import Element, get_lineage, get_names
+from wishfall.capture.extraction.dom import Element, get_names, get_self_and_ancestors
 from wishfall.capture.extraction.page import Page
 from wishfall.capture.extraction.text import calculate_similarity
 
@@ -56,7 +56,9 @@ def _iterate_product_images(page: Page, title: str) -> Iterator[Element]:
         if calculate_similarity(image.get("alt", ""), title) >= _MIN_ALT_SIMILARITY:
             yield image
     for image in images:
-        if any(_GALLERY_NAME.search(get_names(element)) for element in get_lineage(image, 4)):
+        if any(
+            _GALLERY_NAME.search(get_names(element)) for element in get_self_and_ancestors(image, 4)
+        ):
             yield image
 
 

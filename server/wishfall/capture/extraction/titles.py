@@ -69,10 +69,10 @@ def _find_most_relevant(
     relevances = {element: calculate_relevance(text) for element, text in headings}
     best_relevance = max(relevances.values(), default=0.0)
     best_elements = [element for element in relevances if relevances[element] == best_relevance]
-    return min(best_elements, key=_has_hidden_lineage, default=None), best_relevance
+    return min(best_elements, key=_is_in_hidden_element, default=None), best_relevance
 
 
-def _has_hidden_lineage(element: Element) -> bool:
+def _is_in_hidden_element(element: Element) -> bool:
     return any(map(is_hidden, [element, *element.iterancestors()]))
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from urllib.parse import parse_qsl, unquote, urlsplit
 
 from wishfall.capture.extraction.models import MarkupProduct, Offer
+from wishfall.capture.urls import get_slug
 
 _PATH_TOKEN = re.compile(r"[^/.,]+")
 # Shorter identifiers collide with page numbers and quantities.
@@ -32,7 +33,7 @@ class OfferSelection:
 
 def has_same_path(first_url: str, second_url: str) -> bool:
     """Compare the last path segments, since language and category prefixes vary."""
-    return _get_slug(first_url) == _get_slug(second_url)
+    return get_slug(first_url) == get_slug(second_url)
 
 
 def select_offers(sources: list[MarkupProduct], page_url: str) -> OfferSelection:
@@ -85,11 +86,6 @@ def _rank_offer(
         len(shared_parameters),
         has_identifier,
     )
-
-
-def _get_slug(url: str) -> str:
-    path = url.partition("#")[0].partition("?")[0]
-    return unquote(path.rstrip("/").rpartition("/")[2]).casefold()
 
 
 def _read_parameters(url: str) -> dict[str, str]:

@@ -6,7 +6,7 @@ from collections import Counter
 from wishfall.capture.extraction.dom import (
     SUBHEADING_TAGS,
     Element,
-    get_lineage,
+    get_self_and_ancestors,
     get_text,
     is_small,
 )
@@ -34,7 +34,7 @@ class CardDetector:
                 self._main_containers.update([element, *element.iterancestors()])
 
     def is_in_card(self, element: Element) -> bool:
-        for ancestor in get_lineage(element, _MAX_CARD_DEPTH):
+        for ancestor in get_self_and_ancestors(element, _MAX_CARD_DEPTH):
             if ancestor in self._main_containers:
                 return False
             if ancestor not in self._is_card_by_element:
@@ -53,12 +53,12 @@ class CardDetector:
             return False
         has_image = next(element.iter("img"), None) is not None
         if links[0] is element:
-            return has_image or _has_twin(element)
+            return has_image or _has_identical_sibling(element)
         has_repeated_link = max(link_counts.values()) > 1
         return (
             any(map(_is_title_link, links))
             or (has_image and has_repeated_link)
-            or ((has_image or element.tag in ("li", "article")) and _has_twin(element))
+            or ((has_image or element.tag in ("li", "article")) and _has_identical_sibling(element))
         )
 
     def _leads_to_other_page(self, link: Element) -> bool:
@@ -74,7 +74,7 @@ def _is_title_link(link: Element) -> bool:
     return any(element.tag in SUBHEADING_TAGS for element in [link.getparent(), *link.iter()])
 
 
-def _has_twin(element: Element) -> bool:
+def _has_identical_sibling(element: Element) -> bool:
     """Tell whether an adjacent sibling has the same tag, class and children, as list entries do."""
     siblings = (element.getprevious(), element.getnext())
     return any(_get_shape(node) == _get_shape(element) for node in siblings if node is not None)

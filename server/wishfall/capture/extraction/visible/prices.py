@@ -5,7 +5,7 @@ from dataclasses import replace
 from decimal import Decimal
 from itertools import islice
 
-from wishfall.capture.extraction.dom import get_lineage, get_names
+from wishfall.capture.extraction.dom import get_names, get_self_and_ancestors
 from wishfall.capture.extraction.visible import wordings
 from wishfall.capture.extraction.visible.models import PriceRole, VisiblePrice
 from wishfall.capture.extraction.visible.region import Region
@@ -90,7 +90,10 @@ def _is_money(match: PriceMatch, segment: Segment) -> bool:
 
 
 def _is_named_price(segment: Segment, depth: int = _PRICE_NAME_DEPTH) -> bool:
-    return any(_PRICE_NAME.search(get_names(node)) for node in get_lineage(segment.element, depth))
+    return any(
+        _PRICE_NAME.search(get_names(node))
+        for node in get_self_and_ancestors(segment.element, depth)
+    )
 
 
 def _is_near_heading(price: VisiblePrice) -> bool:

@@ -9,7 +9,7 @@ from itertools import chain, islice
 from wishfall.capture.extraction.dom import (
     SUBHEADING_TAGS,
     Element,
-    get_lineage,
+    get_self_and_ancestors,
     get_text,
     is_small,
 )
@@ -53,7 +53,7 @@ def read_region(page: Page, heading: Element | None) -> Region:
 
 def _get_preceding_blocks(heading: Element) -> list[Element | Tail]:
     blocks: list[Element | Tail] = []
-    for ancestor in get_lineage(heading, _PRECEDING_DEPTH):
+    for ancestor in get_self_and_ancestors(heading, _PRECEDING_DEPTH):
         for sibling in islice(ancestor.itersiblings(preceding=True), 2):
             if sibling.tag == "header" or not is_small(sibling, _MAX_PRECEDING_ELEMENT_COUNT):
                 return blocks

@@ -3,7 +3,12 @@
 import re
 from collections.abc import Iterable
 
-from wishfall.capture.extraction.dom import Element, get_lineage, get_names, is_struck_through
+from wishfall.capture.extraction.dom import (
+    Element,
+    get_names,
+    get_self_and_ancestors,
+    is_struck_through,
+)
 from wishfall.capture.extraction.visible import wordings
 from wishfall.capture.extraction.visible.lowest_price import find_lowest_price_roles
 from wishfall.capture.extraction.visible.models import PriceRole
@@ -97,7 +102,7 @@ def _read_label(match: PriceMatch, min_start: int, flow: TextFlow) -> str:
     is_attached = (
         previous.text.endswith(":")
         or (previous.element.tag not in _BLOCK_TAGS and not previous.element.xpath("ancestor::h1"))
-        or previous.element in get_lineage(segment.element, _OWN_ELEMENT_DEPTH)
+        or previous.element in get_self_and_ancestors(segment.element, _OWN_ELEMENT_DEPTH)
     )
     is_label = segment.gap <= _MAX_LABEL_GAP and len(previous.text) <= _MAX_LABEL_LENGTH
     return previous.text + own_label if is_attached and is_label else own_label
@@ -126,11 +131,13 @@ def _get_own_elements(matches: list[PriceMatch], index: int, flow: TextFlow) -> 
         element
         for neighbour in matches[max(index - 2, 0) : index + 3]
         if neighbour.amount != match.amount
-        for element in get_lineage(
+        for element in get_self_and_ancestors(
             flow.find_segment(neighbour.start).element, _SHARED_ELEMENT_DEPTH
         )
     }
-    element, *ancestors = get_lineage(flow.find_segment(match.start).element, _OWN_ELEMENT_DEPTH)
+    element, *ancestors = get_self_and_ancestors(
+        flow.find_segment(match.start).element, _OWN_ELEMENT_DEPTH
+    )
     own_ancestors = [
         ancestor
         for ancestor in ancestors

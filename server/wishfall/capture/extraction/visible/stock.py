@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from wishfall.capture.extraction.dom import Element, get_lineage
+from wishfall.capture.extraction.dom import Element, get_self_and_ancestors
 from wishfall.capture.extraction.visible import wordings
 from wishfall.capture.extraction.visible.region import Region
 from wishfall.capture.extraction.visible.text_flow import Segment
@@ -61,14 +61,14 @@ def decide_stock(markup_in_stock: bool | None, signals: StockSignals) -> bool | 
 def _is_enabled_buy_button(segment: Segment) -> bool:
     if not wordings.BUY_ACTION.search(segment.text):
         return False
-    lineage = get_lineage(segment.element, _CONTROL_DEPTH)
-    return any(map(_is_control, lineage)) and not any(map(_is_disabled, lineage))
+    elements = get_self_and_ancestors(segment.element, _CONTROL_DEPTH)
+    return any(map(_is_control, elements)) and not any(map(_is_disabled, elements))
 
 
 def _is_sold_out_button(segment: Segment) -> bool:
     return _is_sold_out_statement(segment) and any(
         element.tag == "button" and _is_disabled(element)
-        for element in get_lineage(segment.element, _CONTROL_DEPTH)
+        for element in get_self_and_ancestors(segment.element, _CONTROL_DEPTH)
     )
 
 
@@ -78,7 +78,8 @@ def _is_in_stock_statement(segment: Segment) -> bool:
 
 def _is_sold_out_statement(segment: Segment) -> bool:
     return bool(wordings.SOLD_OUT_STATEMENT.fullmatch(segment.text.lower())) and not any(
-        element.tag in _OPTION_TAGS for element in get_lineage(segment.element, _CONTROL_DEPTH)
+        element.tag in _OPTION_TAGS
+        for element in get_self_and_ancestors(segment.element, _CONTROL_DEPTH)
     )
 
 

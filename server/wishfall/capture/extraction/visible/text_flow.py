@@ -14,8 +14,8 @@ from lxml import etree
 
 from wishfall.capture.extraction.dom import (
     Element,
-    get_lineage,
     get_names,
+    get_self_and_ancestors,
     get_text,
     is_hidden,
     is_struck_through,
@@ -128,7 +128,9 @@ def _continues_amount(previous: Segment, text: str, element: Element) -> bool:
 
 
 def _share_price_container(integer_element: Element, fraction_element: Element) -> bool:
-    containers = {*get_lineage(integer_element, 2)} & {*get_lineage(fraction_element, 3)}
+    containers = {*get_self_and_ancestors(integer_element, 2)} & {
+        *get_self_and_ancestors(fraction_element, 3)
+    }
     return is_struck_through(integer_element) == is_struck_through(fraction_element) and any(
         container.tag not in _LIST_TAGS and len(get_text(container)) <= _MAX_PRICE_TEXT_LENGTH
         for container in containers

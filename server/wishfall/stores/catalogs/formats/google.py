@@ -47,14 +47,14 @@ def _find_atom_link(record: XmlRecord) -> str | None:
     )
 
 
-def _is_in_period(moment: datetime, period: str | None) -> bool:
-    """Check `moment` against an ISO 8601 `start/end` interval; no interval means always."""
+def _is_in_period(read_at: datetime, period: str | None) -> bool:
+    """Check `read_at` against an ISO 8601 `start/end` interval; no interval means always."""
     if period is None:
         return True
     start, _, end = (part.strip() for part in period.partition("/"))
     if _DATE_WITHOUT_TIME.fullmatch(end):
         end += "T23:59:59"
-    return _parse_timestamp(start) <= moment <= _parse_timestamp(end)
+    return _parse_timestamp(start) <= read_at <= _parse_timestamp(end)
 
 
 def _parse_timestamp(text: str) -> datetime:
