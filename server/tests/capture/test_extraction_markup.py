@@ -216,3 +216,11 @@ def test_json_ld_that_was_escaped_as_html_is_read():
     opening_tag, _, source = head.partition(">")
 
     assert extract_page(head=f"{opening_tag}>" + source.replace('"', "&quot;")).price == 49
+
+
+def test_the_offer_in_the_currency_of_the_store_country_is_preferred():
+    head = build_product_json_ld([build_offer(45, priceCurrency="EUR"), build_offer(199)])
+
+    product = extract_page(head=head, url="https://shop.pl/mug")
+
+    assert (product.price, product.currency) == (199, "PLN")

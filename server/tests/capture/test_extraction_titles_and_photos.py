@@ -74,3 +74,15 @@ def test_a_store_name_that_spells_the_domain_is_removed_from_the_title():
     product = extract_product("<title>Blue mug - Sklep ABC</title>", "https://sklep-abc.pl/mug")
 
     assert product.title == "Blue mug"
+
+
+def test_a_lazy_photo_comes_from_its_source_set():
+    image = '<img alt="Blue mug" src="data:," srcset="/a-400.jpg 400w, /a-1200.jpg 1200w">'
+
+    assert extract_page(image).image_url == "https://shop.example/a-1200.jpg"
+
+
+def test_a_timestamped_logo_is_not_the_photo():
+    head = build_meta({"og:image": "/img/my-shop-logo-1612345678.jpg"})
+
+    assert extract_page(head=head).image_url is None

@@ -50,6 +50,11 @@ def test_a_fraction_in_its_own_element_is_joined(content):
         '<p><span class="oldPrice">59</span><span class="newPrice">35 zł</span></p>',
         '<p><span class="x1">59 zł</span><span class="x2">35 zł</span></p>',
         "<p>Was $59, now $35</p>",
+        '<span class="badge">Save 20%</span><span>$35</span>',
+        "<span>Pre-order</span><span>$35</span>",
+        "<p>Cena z rabatem: 35 zł</p><p>Cena regularna: 59 zł</p>",
+        '<label><input type="checkbox">Gift wrap <span class="price">$9</span></label><p>$35</p>',
+        "<p>35 € inkl. 19% MwSt., zzgl. Versandkosten. Lieferzeit 2-3 Werktage in Deutschland</p>",
         '<p class="price"><del>59 lei</del><span>Prețul inițial: 59 lei.</span><b>35 lei</b></p>',
         "<p>3,50 zł x 10 rat</p><p>35 zł</p>",
         "<p>70 zł/kg</p><p>35 zł</p>",
@@ -74,6 +79,12 @@ def test_a_banner_above_the_heading_is_not_the_price():
     html = "<div>Free shipping over $50</div><h1>Blue mug</h1><span>$35</span>"
 
     assert extract_product(html, "https://shop.example/mug").price == 35
+
+
+def test_a_net_price_is_used_when_no_other_is_shown():
+    product = extract_page('<p class="price">35,00 € zzgl. MwSt.</p>')
+
+    assert (product.price, product.currency) == (35, "EUR")
 
 
 def test_a_price_just_above_the_heading_is_found():
@@ -170,6 +181,7 @@ def test_a_prior_price_is_never_the_30_day_low(content, expected_prior_price):
         "Najniższa cena z ostatnich 30 dni: 669,-",
         "669,00 zł - najniższa cena z 30 dni przed obniżką",
         "30-Tage-Bestpreis: 669 zł",
+        "Bester Preis der letzten 30 Tage: 669 zł",
         "Letzter niedrigster Preis: 669 zł",
         "Lowest price in the last 30 days: 669 zł",
         '<span class="omnibus_price__value">669 zł</span>',

@@ -23,6 +23,7 @@ _HIDDEN_CLASSES = frozenset(
 )
 # Bootstrap's `d-none d-md-block` and Tailwind's `hidden md:flex` are visible on wide screens.
 _RESPONSIVE_DISPLAY_CLASS = re.compile(r"\b(?:sm|md|lg|xl)[:-](?:block|flex|grid|inline|table)")
+_BADGE_CLASS = re.compile(r"badge|sticker|ribbon", re.IGNORECASE)
 _STRIKETHROUGH_TAGS = frozenset({"s", "del", "strike"})
 # The prefix excludes conditional utility classes such as `disabled:line-through`.
 _STRIKETHROUGH_STYLE = re.compile(r"(?:^|\s|decoration(?:-line)?:)line-through")
@@ -50,6 +51,10 @@ def get_self_and_ancestors(element: Element, depth: int) -> list[Element]:
 
 def is_small(element: Element, max_element_count: int) -> bool:
     return next(islice(element.iter(), max_element_count, None), None) is None
+
+
+def is_badge(element: Element) -> bool:
+    return bool(_BADGE_CLASS.search(element.get("class", "")))
 
 
 def is_hidden(element: Element) -> bool:

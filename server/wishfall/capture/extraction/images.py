@@ -11,7 +11,9 @@ from wishfall.capture.extraction.text import calculate_similarity
 
 _GENERIC_FILE_NAME = re.compile(
     r"^(?:[a-z]+[-_])?(?:logo|favicon|placeholder|no[-_]?(?:image|photo)|blank|spacer|loader)"
-    r"(?:[-_@]?\w{1,8})?\.\w+$|\.svg$",
+    r"(?:[-_@]?\w{1,8})?\.\w+$|\.svg$"
+    # PrestaShop appends the upload time to the name of a logo.
+    r"|logo-\d{10}\.",
     re.IGNORECASE,
 )
 _SIZE_IN_URL = re.compile(r"(?<![a-z\d])(\d{2,4})x\d{2,4}(?![a-z\d])|width=(\d+)")
@@ -63,5 +65,7 @@ def _iterate_product_images(page: Page, title: str) -> Iterator[Element]:
 
 
 def _read_source(image: Element, page: Page) -> str | None:
-    urls = (page.resolve_url(image.get(attribute)) for attribute in _SOURCE_ATTRIBUTES)
-    return next(filter(None, urls), None)
+    # A source set lists its candidates from the smallest to the largest by convention.
+    last_candidate = (image.get("srcset") or image.get("data-srcset", "")).rpartition(", ")[2]
+    references = [*map(image.get, _SOURCE_ATTRIBUTES), *last_candidate.split()[:1]]
+    return next(filter(None, map(page.resolve_url, references)), None)

@@ -1,6 +1,6 @@
 """Reconciles the prices in a page's markup with the prices that it shows."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
 from wishfall.capture.currencies import get_currencies
@@ -37,6 +37,7 @@ class Pricing:
 def choose_pricing(
     selection: OfferSelection, visible_prices: list[VisiblePrice], page: Page
 ) -> Pricing:
+    selection = _prefer_local_currency(selection, page)
     price = round_price(_choose_amount(selection, visible_prices))
     if price is None:
         return Pricing()
@@ -54,12 +55,23 @@ def choose_pricing(
     )
 
 
+def _prefer_local_currency(selection: OfferSelection, page: Page) -> OfferSelection:
+    """A store that sells abroad can publish one offer for each currency."""
+    offers = sorted(selection.offers, key=lambda offer: offer.currency not in page.local_currencies)
+    return replace(selection, offers=tuple(offers))
+
+
 def _choose_amount(selection: OfferSelection, visible_prices: list[VisiblePrice]) -> Decimal | None:
     """Prefer a markup price that the page shows, then a shown price that corrects the markup."""
     amounts = [offer.price for offer in selection.offers if offer.price]
     main_price = find_main_price(visible_prices)
     if not amounts:
-        return main_price.amount if main_price else None
+        # A wholesaler can show only the net price.
+        net_prices = (entry for entry in visible_prices if entry.role is PriceRole.NET)
+        shown_price = main_price or next(
+            (entry for entry in net_prices if entry.is_named_price), None
+        )
+        return shown_price.amount if shown_price else None
     if main_price is None:
         return amounts[0]
     rounded_amounts = set(map(round_price, amounts))

@@ -7,6 +7,7 @@ from wishfall.capture.extraction.dom import (
     Element,
     get_names,
     get_self_and_ancestors,
+    is_badge,
     is_struck_through,
 )
 from wishfall.capture.extraction.visible import wordings
@@ -48,6 +49,7 @@ _LETTER = re.compile(r"[^\W\d]")
 _SIGN = re.compile(r"(?:^|[^\d\s]\s)\(?[-−]$|\+ ?$")
 _SUFFIX = re.compile(r"\.?(?P<gap>\n{0,2})(?P<text>[^\n]+)(?P<next_gap>\n*)")
 _BLOCK_TAGS = frozenset({"p", "div", "li", "h1", "h2", "h3", "button", "a"})
+_ADD_ON_OPTION_XPATH = "ancestor-or-self::label[.//input[@type='checkbox']]"
 _OWN_ELEMENT_DEPTH = 3
 _SHARED_ELEMENT_DEPTH = 8
 _MAX_LABEL_GAP = 4
@@ -101,11 +103,16 @@ def _read_label(match: PriceMatch, min_start: int, flow: TextFlow) -> str:
         return own_label
     is_attached = (
         previous.text.endswith(":")
-        or (previous.element.tag not in _BLOCK_TAGS and not previous.element.xpath("ancestor::h1"))
+        or _can_label_sibling(previous.element)
         or previous.element in get_self_and_ancestors(segment.element, _OWN_ELEMENT_DEPTH)
     )
     is_label = segment.gap <= _MAX_LABEL_GAP and len(previous.text) <= _MAX_LABEL_LENGTH
     return previous.text + own_label if is_attached and is_label else own_label
+
+
+def _can_label_sibling(element: Element) -> bool:
+    """A block, a badge ("Save 20%") and the heading's words are statements of their own."""
+    return not (element.tag in _BLOCK_TAGS or is_badge(element) or element.xpath("ancestor::h1"))
 
 
 def _classify_label(label: str) -> PriceRole | None:
@@ -115,8 +122,12 @@ def _classify_label(label: str) -> PriceRole | None:
 
 
 def _classify_elements(matches: list[PriceMatch], index: int, flow: TextFlow) -> PriceRole:
-    is_in_prose = len(flow.find_segment(matches[index].start).text) > _MAX_PRICE_SEGMENT_LENGTH
-    if is_in_prose:
+    segment = flow.find_segment(matches[index].start)
+    # A price can begin a long line of tax and delivery notes.
+    is_in_prose = (
+        len(segment.text) > _MAX_PRICE_SEGMENT_LENGTH and matches[index].start > segment.start
+    )
+    if is_in_prose or segment.element.xpath(_ADD_ON_OPTION_XPATH):
         return PriceRole.OTHER
     names = " ".join(map(get_names, _get_own_elements(matches, index, flow)))
     if index > 0 and _LOWEST_PRICE_NAME.search(names):

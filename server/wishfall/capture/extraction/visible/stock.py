@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from wishfall.capture.extraction.dom import Element, get_self_and_ancestors
+from wishfall.capture.extraction.dom import Element, get_self_and_ancestors, is_badge
 from wishfall.capture.extraction.visible import wordings
 from wishfall.capture.extraction.visible.region import Region
 from wishfall.capture.extraction.visible.text_flow import Segment
@@ -38,7 +38,7 @@ def read_stock_signals(region: Region) -> StockSignals:
     has_buy_button = has_statement(segments, _is_enabled_buy_button)
     if has_buy_button:
         # Shopify themes always render a "Sold out" badge, and hide it with a stylesheet.
-        near_segments = [segment for segment in near_segments if not _is_badge(segment)]
+        near_segments = [segment for segment in near_segments if not is_badge(segment.element)]
     return StockSignals(
         has_buy_button=has_buy_button,
         has_sold_out_button=has_statement(near_segments, _is_sold_out_button),
@@ -81,10 +81,6 @@ def _is_sold_out_statement(segment: Segment) -> bool:
         element.tag in _OPTION_TAGS
         for element in get_self_and_ancestors(segment.element, _CONTROL_DEPTH)
     )
-
-
-def _is_badge(segment: Segment) -> bool:
-    return "badge" in segment.element.get("class", "")
 
 
 def _is_control(element: Element) -> bool:

@@ -16,6 +16,7 @@ LOWEST_PRICE_LABEL = _compile_phrases(
     r"najniższa\s+cena|cena z (?:ostatnich )?30 dni",
     r"найнижча ціна|мінімальна ціна за",
     r"30.tage.(?:best|tiefst)preis|(?:letzter )?(?:niedrigster|günstigster) (?:gesamt)?preis",
+    r"bester preis der letzten",
     r"nejnižší cena|najnižšia cena|prix le plus bas|precio más bajo|prezzo più basso|laagste prijs",
 )
 # Polish stores shorten the statutory label; in other languages these words promise no period.
@@ -44,9 +45,9 @@ CONDITIONAL_PRICE_LABEL = _compile_phrases(
     r"mit (?:code|gutschein|coupon)|mitglied",
 )
 OTHER_AMOUNT_LABEL = _compile_phrases(
-    r"shipping|delivery|postage|orders?\b|over\b|above|spend|sav(?:e|ings?)\b|rrp|msrp|warranty",
+    r"shipping|delivery|postage|(?<!-)orders?\b|over\b|above|spend|sav(?:e|ings?)\b|rrp|msrp|warranty",
     r"instal?lment|payments of|per month|as low as|unit price|deposit|cashback|gift card|total",
-    r"dostaw|wysyłk|przesyłk|kurier|paczkomat|odbiór|zamówie|powyżej|oszczędz|taniej|rabat",
+    r"dostaw|wysyłk|przesyłk|kurier|paczkomat|odbiór|zamówie|powyżej|oszczędz|taniej|rabat(?!em)",
     r"rat[ay]?\b|ratach|sugerowana|katalogowa|jednostkowa|gwarancj|ubezpiecz|outlet|brakuje",
     r"доставк|замовлен|заказ|економ|эконом|знижка|скидка|вигода|ррц|кредит|частин|розстроч",
     r"рассроч|кешбек|кэшб|бонус|гаранті",
@@ -74,7 +75,8 @@ BUY_ACTION = _compile_phrases(
 )
 _SOLD_OUT_PHRASES = (
     r"sold(?: out)?|out of stock|unavailable|no longer available|not available|discontinued",
-    r"niedostępny|wyprzedan[yae]|wycofany|brak (?:w magazynie|na stanie|towaru)",
+    r"niedostępny(?: w sprzedaży)?|wyprzedan[yae]|wycofany|brak (?:w magazynie|na stanie|towaru)",
+    r"dostępność: brak|немає на складі",
     r"немає? (?:в|у) наявності|закінчився|розпродано|знято з виробництва|нет в наличии",
     r"ausverkauft|nicht (?:mehr )?(?:verfügbar|lieferbar|vorrätig|auf lager)",
     r"vyprodáno|vypredané|nedostupn[éý]|épuisé|rupture de stock|agotado|esaurito|non disponibile",
@@ -92,8 +94,8 @@ SOLD_OUT_STATEMENT = re.compile(
     rf"\W*(?:(?:{_SOLD_OUT_QUALIFIERS})\W+)*(?:{'|'.join(_SOLD_OUT_PHRASES)})(?: online)?\W*"
 )
 IN_STOCK_STATEMENT = re.compile(
-    r"\W*(?:in stock|(?:produkt )?dostępny|w magazynie|(?:є )?[ву] наявності|в наличии|auf lager"
-    r"|sofort (?:lieferbar|verfügbar)|skladem|en stock)\W*"
+    r"\W*(?:\d+ )?(?:in stock|(?:produkt )?dostępny|w magazynie|(?:є )?[ву] наявності|в наличии"
+    r"|auf lager|vorrätig|(?:sofort )?lieferbar|sofort verfügbar|skladem|en stock)\W*"
 )
 RECOMMENDATION_HEADING = _compile_phrases(
     r"related|similar|recommend|also (?:like|bought|viewed)|bought together|recently viewed",
