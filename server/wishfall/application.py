@@ -1,5 +1,6 @@
 """Assembles the FastAPI application from the features' routers."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -55,6 +56,8 @@ ROUTERS = [
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     await start_process_pool()
+    # Each full collection would otherwise stall all requests while it scans the imported modules.
+    gc.freeze()
     async with aclosing(app.state.context):
         yield
     shut_down_process_pool()

@@ -16,6 +16,8 @@ from typing import TypeVar, TypeVarTuple
 
 MAX_PROCESS_COUNT = 2
 CALL_TIMEOUT_SECONDS = 30
+# When every core is busy, the event loop and PostgreSQL run first.
+WORKER_NICENESS = 5
 
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
@@ -59,6 +61,7 @@ def _get_executor() -> ProcessPoolExecutor:
 def _initialize_worker() -> None:
     # Ctrl-C reaches the whole process group; the parent decides when its workers stop.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
+    os.nice(WORKER_NICENESS)
     threading.Thread(target=_exit_with_parent, daemon=True).start()
 
 

@@ -8,8 +8,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,6 +16,16 @@ from wishfall.clock import get_now
 from wishfall.errors import RateLimitedError
 from wishfall.rate_limits.models import RateLimitWindow
 from wishfall.tokens import hash_token
+
+# SQLAlchemy does not cache an `ON CONFLICT` construct, and would compile it for every attempt.
+_COUNT_ATTEMPT = text("""
+    INSERT INTO rate_limit_windows AS stored (key_hash, attempt_count, expires_at)
+    VALUES (:key_hash, 1, :window_end)
+    ON CONFLICT (key_hash) DO UPDATE SET
+        attempt_count = CASE WHEN stored.expires_at > :now THEN stored.attempt_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN stored.expires_at > :now THEN stored.expires_at ELSE :window_end END
+    RETURNING attempt_count, expires_at
+""")
 
 
 @dataclass(frozen=True)
@@ -52,20 +61,9 @@ async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: o
     the request's own writes.
     """
     now = get_now()
-    window_end = now + limit.window
-    attempt_count, expires_at = col(RateLimitWindow.attempt_count), col(RateLimitWindow.expires_at)
-    result = await session.exec(
-        insert(RateLimitWindow)
-        .values(key_hash=limit.hash_key(subject), attempt_count=1, expires_at=window_end)
-        .on_conflict_do_update(
-            index_elements=["key_hash"],
-            set_={
-                "attempt_count": case((expires_at <= now, 1), else_=attempt_count + 1),
-                "expires_at": case((expires_at <= now, window_end), else_=expires_at),
-            },
-        )
-        .returning(attempt_count, expires_at)
-    )
+    parameters = {"key_hash": limit.hash_key(subject), "now": now, "window_end": now + limit.window}
+    connection = await session.connection()
+    result = await connection.execute(_COUNT_ATTEMPT, parameters)
     window = result.one()
     await session.commit()
     if window.attempt_count > limit.max_attempts:

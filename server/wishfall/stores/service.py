@@ -13,9 +13,12 @@ from wishfall.stores.models import Store, StoreFollow
 async def get_or_create_store(session: AsyncSession, url: str, name: str | None = None) -> Store:
     """Return the store of `url`. An unknown domain gets a row named `name` or after the domain."""
     domain = get_store_domain(url)
+    query = select(Store).where(Store.domain == domain)
+    if store := (await session.exec(query)).one_or_none():
+        return store
     new_store = Store(name=name or domain, domain=domain)
     await session.exec(insert(Store).values(new_store.model_dump()).on_conflict_do_nothing())
-    return (await session.exec(select(Store).where(Store.domain == domain))).one()
+    return (await session.exec(query)).one()
 
 
 def select_visible_store_ids(user_id: UUID | BindParameter[UUID]) -> SelectOfScalar[UUID]:
