@@ -20,6 +20,7 @@ type ConfirmDialogProps = {
   error?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  onClosed?: () => void;
 };
 
 export function ConfirmDialog({
@@ -34,12 +35,13 @@ export function ConfirmDialog({
   error,
   onConfirm,
   onCancel,
+  onClosed,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <Overlay visible={visible} label={title} placement="center" onRequestClose={onCancel}>
+    <Overlay visible={visible} label={title} placement="center" onRequestClose={onCancel} onClosed={onClosed}>
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.dialog}

@@ -1,58 +1,71 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog } from './ConfirmDialog';
 
-interface DiscardGuard {
-  isAsking: boolean;
-  discardChanges(): void;
-  keepEditing(): void;
-  /** Call after a successful save, so that the navigation that follows is not questioned. */
-  allowLeaving(): void;
-}
-
 /** Intercepts every way of leaving the screen, Android's back button and swipes included. */
-export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useNavigation();
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  const route = useRoute();
+  const [isAsking, setIsAsking] = useState(false);
+  const blockedAction = useRef<NavigationAction | null>(null);
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
+    } else if (navigation.isFocused()) {
+      blockedAction.current = data.action;
+      setIsAsking(true);
     } else {
-      setPendingAction(data.action);
+      // A covered screen cannot present a dialog, so the user returns to the unsaved form instead.
+      navigation.dispatch(state => {
+        const index = state.routes.findIndex(({ key }) => key === route.key);
+        return StackActions.pop(state.index - index);
+      });
     }
   });
 
-  return {
-    isAsking: pendingAction !== null,
-    discardChanges() {
-      setPendingAction(null);
-      if (pendingAction) {
-        navigation.dispatch(pendingAction);
-      }
+  /** Call after a successful save, so that the navigation that follows is not questioned. */
+  const allowLeaving = () => {
+    isLeavingAllowed.current = true;
+  };
+
+  const dialogProps = {
+    visible: isAsking,
+    onConfirm() {
+      allowLeaving();
+      setIsAsking(false);
     },
-    keepEditing: () => setPendingAction(null),
-    allowLeaving() {
-      isLeavingAllowed.current = true;
+    onCancel: () => setIsAsking(false),
+    // iOS cannot dismiss a modal screen while it is dismissing the dialog above that screen.
+    onClosed() {
+      if (isLeavingAllowed.current && blockedAction.current) {
+        navigation.dispatch(blockedAction.current);
+      }
+      blockedAction.current = null;
     },
   };
+
+  return { allowLeaving, dialogProps };
 }
 
-export function DiscardDialog({ guard }: { guard: DiscardGuard }) {
+export function DiscardDialog({ guard }: { guard: ReturnType<typeof useDiscardGuard> }) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
-      visible={guard.isAsking}
+      {...guard.dialogProps}
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       destructive
-      onConfirm={guard.discardChanges}
-      onCancel={guard.keepEditing}
     />
   );
 }

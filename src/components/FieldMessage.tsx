@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../libs/hooks/useAnnouncement';
 import type { ColorName } from '../libs/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,6 +19,7 @@ export function FieldMessage({
   icon = tone === 'danger' ? 'alert-circle' : undefined,
 }: FieldMessageProps) {
   const color = TONE_COLORS[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} size={17} color={color} />}
@@ -25,7 +27,6 @@ export function FieldMessage({
         variant="metadata"
         color={color}
         role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
         style={styles.message}
       >
         {message}

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../libs/hooks/useAnnouncement';
 import { useIsOffline } from '../libs/hooks/useIsOffline';
 import { createStyles, spacing } from '../libs/theme';
 import { Icon } from './Icon';
@@ -9,6 +11,8 @@ export function OfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
+  useAnnouncement(isOffline && isFocused ? t('offline.banner') : undefined);
 
   if (!isOffline) {
     return null;
@@ -20,7 +24,6 @@ export function OfflineBanner() {
         variant="label"
         color="background"
         role="status"
-        aria-live="polite"
         style={styles.message}
       >
         {t('offline.banner')}

@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, durations, spacing } from '../libs/theme';
@@ -24,27 +25,54 @@ export function Overlay({ visible, onClosed, children, ...modalProps }: OverlayP
   if (visible && retained?.children !== children) {
     setRetained({ children });
   }
-  const isExiting = !visible && retained !== null;
-  const notifyClosed = useEffectEvent(() => onClosed?.());
+  const unmountModal = () => setRetained(null);
 
-  useEffect(() => {
-    if (!isExiting) {
-      return;
+  // A share or a notification tap can open another screen. Android would keep the modal above it,
+  // and iOS would dismiss the modal without reporting that, so that it could never open again.
+  useScreenBlur(() => {
+    if (visible) {
+      modalProps.onRequestClose();
     }
-    const timer = setTimeout(() => setRetained(null), durations.exit);
-    return () => clearTimeout(timer);
-  }, [isExiting]);
+    unmountModal();
+  });
 
   const isMounted = retained !== null;
+  const notifyClosed = useEffectEvent(() => onClosed?.());
   useEffect(() => (isMounted ? () => notifyClosed() : undefined), [isMounted]);
 
   return (
     retained && (
-      <AnimatedModal visible={visible} {...modalProps}>
+      <AnimatedModal visible={visible} onDismissed={unmountModal} {...modalProps}>
         {retained.children}
       </AnimatedModal>
     )
   );
+}
+
+function useScreenBlur(onBlur: () => void): void {
+  const navigation = useContext(NavigationContext);
+  const notifyBlur = useEffectEvent(onBlur);
+  useEffect(() => navigation?.addListener('blur', () => notifyBlur()), [navigation]);
+}
+
+/** Returns the `Modal` props that dismiss it after the exit animation. */
+function useDelayedDismissal(visible: boolean, onDismissed: () => void) {
+  const [hasFadedOut, setHasFadedOut] = useState(false);
+  // Only iOS dismisses a modal asynchronously, and reports the end through `onDismiss`.
+  const dismiss = useEffectEvent(() =>
+    Platform.OS === 'ios' ? setHasFadedOut(true) : onDismissed(),
+  );
+
+  useEffect(() => {
+    if (visible) {
+      setHasFadedOut(false);
+      return;
+    }
+    const timer = setTimeout(() => dismiss(), durations.exit);
+    return () => clearTimeout(timer);
+  }, [visible]);
+
+  return { visible: !hasFadedOut, onDismiss: onDismissed };
 }
 
 function AnimatedModal({
@@ -52,8 +80,10 @@ function AnimatedModal({
   label,
   placement,
   onRequestClose,
+  onDismissed,
   children,
-}: Omit<OverlayProps, 'onClosed'>) {
+}: Omit<OverlayProps, 'onClosed'> & { onDismissed: () => void }) {
+  const dismissalProps = useDelayedDismissal(visible, onDismissed);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -73,6 +103,7 @@ function AnimatedModal({
 
   return (
     <Modal
+      {...dismissalProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

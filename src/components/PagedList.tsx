@@ -79,7 +79,7 @@ function NextPageStatus({ query }: { query: PagedQuery }) {
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label={t('loading')}
+        accessibilityLabel={t('loading')}
         color={colors.textSecondary}
         style={styles.status}
       />

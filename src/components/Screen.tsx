@@ -1,14 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type StyleProp,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '../libs/theme';
+import { FormScrollView } from './FormScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -50,12 +45,11 @@ export function Screen({
         {!fullBleed && <OfflineBanner />}
         <View style={styles.fill}>
           {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               contentContainerStyle={[styles.scrollContent, contentStyle]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,6 +22,8 @@ export function DealsScreen() {
   const feed = useDealFeed();
   const picks = usePicks();
   const [explainedDeal, setExplainedDeal] = useState<DealCard | null>(null);
+  const listRef = useRef<FlashListRef<DealCard>>(null);
+  useScrollToTop(listRef);
   const openStores = () => navigation.navigate('Stores');
 
   const listHeader = (
@@ -40,6 +43,7 @@ export function DealsScreen() {
             <EmptyFeed isFetching={feed.isFetching} onOpenStores={openStores} />
           ) : (
             <PagedList
+ ref={listRef}
               query={feed}
               onRefresh={picks.refetch}
               data={deals}
