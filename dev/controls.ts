@@ -6,7 +6,7 @@ import type { FakeShareReceiver } from './services/shareReceiver';
  * The stand-ins, for Playwright and the developer console, for example
  * `wishfallDev.shareReceiver.receive('https://…')` or `wishfallDev.billing.outcome = 'pending'`.
  */
-export interface DevControls {
+interface DevControls {
   billing: FakeBilling;
   pushGateway: RecordingPushGateway;
   shareReceiver: FakeShareReceiver;

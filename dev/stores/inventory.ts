@@ -7,9 +7,7 @@ import { STORES } from './data/stores';
 import { UKRAINIAN_PRODUCTS } from './data/ukrainianProducts';
 import type { Product, ProductDefinition, Store } from './types';
 
-export type ProductChanges = Partial<
-  Pick<Product, 'price' | 'priorPrice' | 'lowest30' | 'inStock'>
->;
+type ProductChanges = Partial<Pick<Product, 'price' | 'priorPrice' | 'lowest30' | 'inStock'>>;
 
 const FIRST_PRODUCT_ID = 1001;
 const DEFINITIONS = { ...POLISH_PRODUCTS, ...UKRAINIAN_PRODUCTS };

@@ -18,7 +18,7 @@ export interface Store {
   blocksRobots?: boolean;
 }
 
-export interface Variant {
+interface Variant {
   name: string;
   surcharge: number;
 }

@@ -13,7 +13,7 @@ const TONE_COLORS = {
   photoDiscount: { content: 'charcoal', fill: 'discountBadge' },
 } satisfies Record<string, { content: ColorName; fill: ColorName }>;
 
-export type BadgeTone = keyof typeof TONE_COLORS;
+type BadgeTone = keyof typeof TONE_COLORS;
 
 export type BadgeProps = {
   label: string;

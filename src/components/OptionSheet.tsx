@@ -3,7 +3,7 @@ import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 
-export type SheetOption = {
+type SheetOption = {
   label: string;
   onSelect: () => void;
   description?: string;

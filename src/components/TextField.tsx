@@ -15,6 +15,8 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   icon?: IconName;
   /** An `IconButton` or `Icon` at the end of the input. */
   trailing?: ReactNode;
+  /** Text after the value, such as a currency code. */
+  unit?: string | null;
   size?: 'regular' | 'small';
   style?: StyleProp<ViewStyle>;
 };
@@ -26,6 +28,7 @@ export function TextField({
   hint,
   icon,
   trailing,
+  unit,
   size = 'regular',
   style,
   onFocus,
@@ -69,6 +72,11 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
+        {unit ? (
+          <Text variant="callout" color="textSecondary">
+            {unit}
+          </Text>
+        ) : null}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {error ? <FieldMessage message={error} tone="danger" /> : null}

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 const TOAST_DURATION_MS = 6000;
 
-export type Toast = { message: string; tone?: 'neutral' | 'danger'; onUndo?: () => void };
+type Toast = { message: string; tone?: 'neutral' | 'danger'; onUndo?: () => void };
 
 const CurrentToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<((toast: Toast | null) => void) | null>(null);

@@ -3,7 +3,7 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 import { HttpError, type HttpMethod, type Route } from './route';
 import { createServerState, routes } from './state';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   /** The route template, such as `/items/{item_id}`. */
   url: string;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCollections } from '../../libs/hooks/useCollections';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { spacing } from '../../libs/theme';
+import { toggleValue } from '../../libs/utils/arrays';
 import { Chip } from '../Chip';
 import { NewCollectionSheet } from '../NewCollectionSheet';
 import { Text } from '../Text';
@@ -19,11 +20,7 @@ export function CollectionsField({ control }: { control: ItemFormControl }) {
   const { field } = useController({ control, name: 'collectionIds' });
   const selectedIds = field.value;
 
-  function toggleCollection(id: string) {
-    field.onChange(
-      selectedIds.includes(id) ? selectedIds.filter(other => other !== id) : [...selectedIds, id],
-    );
-  }
+  const toggleCollection = (id: string) => field.onChange(toggleValue(selectedIds, id));
 
   return (
     <View style={styles.field}>

@@ -39,7 +39,7 @@ export function PriceField({ control, name, label, fixedCurrency, children }: Pr
           placeholder={t('fields.optional')}
           inputMode="decimal"
           returnKeyType="done"
-          trailing={fixedCurrency && <CurrencyLabel currency={fixedCurrency} />}
+          unit={fixedCurrency}
           style={styles.amount}
         />
         {canChooseCurrency && (
@@ -59,17 +59,8 @@ export function PriceField({ control, name, label, fixedCurrency, children }: Pr
   );
 }
 
-function CurrencyLabel({ currency }: { currency: string }) {
-  return (
-    <Text variant="callout" color="textSecondary" style={styles.currencyLabel}>
-      {currency}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   amount: { flex: 1 },
-  currencyLabel: { paddingRight: spacing.md },
 });

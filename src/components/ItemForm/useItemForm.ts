@@ -3,21 +3,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../libs/hooks/useFormatters';
+import { type ItemPrices, usePriceSchemas } from '../../libs/hooks/usePriceSchemas';
 import { createItemFormSchema, type ItemFormInput } from './itemFormSchema';
 
-interface ItemFormSource {
+type ItemFormSource = ItemPrices & {
   title?: string | null;
   price?: string | null;
-  currentPrice?: string | null;
-  targetPrice?: string | null;
-  currency?: string | null;
   collectionIds?: string[];
-}
+};
 
 /** When `source` changes, the fields that the user has edited keep their values. */
 export function useItemForm(source: ItemFormSource) {
-  const { t } = useTranslation(['addItem', 'item']);
-  const { formatAmount, formatPrice } = useFormatters();
+  const { t } = useTranslation('addItem');
+  const { formatAmount } = useFormatters();
   const values: ItemFormInput = {
     title: source.title ?? '',
     price: source.price ? formatAmount(source.price) : '',
@@ -26,12 +24,7 @@ export function useItemForm(source: ItemFormSource) {
     collectionIds: source.collectionIds ?? [],
     pickedPhoto: null,
   };
-  const currentPrice = Number(source.currentPrice);
-  const schema = createItemFormSchema(t, {
-    // A stored target stays valid after the price has fallen to it.
-    isValid: amount => amount < currentPrice || amount === Number(source.targetPrice),
-    message: t('item:target.tooHigh', { price: formatPrice(currentPrice, values.currency) }),
-  });
+  const schema = createItemFormSchema(t, usePriceSchemas(source));
 
   const form = useForm({
     resolver: zodResolver(schema),

@@ -1,19 +1,10 @@
-import {
-  infiniteQueryOptions,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { countUnreadAlerts, listAlerts, markAlertRead, markAllAlertsRead } from '../../api';
+import { createPagedQuery } from './pagedQuery';
 
-export const alertsQuery = infiniteQueryOptions({
-  queryKey: ['alerts', 'list'],
-  queryFn: async ({ pageParam }) => (await listAlerts({ query: { cursor: pageParam } })).data,
-  initialPageParam: null as string | null,
-  getNextPageParam: page => page.nextCursor,
-  select: data => data.pages.flatMap(page => page.items),
-});
+export const alertsQuery = createPagedQuery(['alerts', 'list'], cursor =>
+  listAlerts({ query: { cursor } }),
+);
 
 export function useAlerts() {
   return useInfiniteQuery(alertsQuery);

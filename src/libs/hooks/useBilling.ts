@@ -5,7 +5,7 @@ import { submitPurchase } from '../../api';
 import { usePlatform, type Purchase } from '../../services/platform';
 import { accountQuery } from './useAccount';
 
-export type CheckoutRequest =
+type CheckoutRequest =
   { type: 'purchase'; productId: string; accountId: string } | { type: 'restore' };
 
 export type CheckoutOutcome = 'pro' | 'pending' | 'cancelled' | 'inactive' | 'nothingToRestore';

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  infiniteQueryOptions,
   queryOptions,
   useInfiniteQuery,
   useIsMutating,
@@ -12,16 +11,13 @@ import {
 
 import { listDeals, listPicks, saveDeal, type DealCard } from '../../api';
 import { hasErrorCode } from '../../services/apiError';
+import { createPagedQuery, updateCachedRows } from './pagedQuery';
 import { invalidateItemLists } from './useItems';
 import { useCountUsage } from './useUsageStatistics';
 
-export const dealFeedQuery = infiniteQueryOptions({
-  queryKey: ['deals', 'feed'],
-  queryFn: async ({ pageParam }) => (await listDeals({ query: { cursor: pageParam } })).data,
-  initialPageParam: null as string | null,
-  getNextPageParam: page => page.nextCursor,
-  select: feed => feed.pages.flatMap(page => page.items),
-});
+export const dealFeedQuery = createPagedQuery(['deals', 'feed'], cursor =>
+  listDeals({ query: { cursor } }),
+);
 
 export const picksQuery = queryOptions({
   queryKey: ['deals', 'picks'],
@@ -45,11 +41,7 @@ export function updateCachedDeals(
   update: (deals: DealCard[]) => DealCard[],
 ): void {
   queryClient.setQueryData(picksQuery.queryKey, picks => picks && update(picks));
-  queryClient.setQueryData(
-    dealFeedQuery.queryKey,
-    feed =>
-      feed && { ...feed, pages: feed.pages.map(page => ({ ...page, items: update(page.items) })) },
-  );
+  updateCachedRows(queryClient, dealFeedQuery.queryKey, update);
 }
 
 export function useSaveDeal(dealId: string) {
@@ -77,5 +69,5 @@ export function useSaveDeal(dealId: string) {
   });
 
   // Read by key, because one deal can be on two cards and list cells are recycled.
-  return { save: () => mutateAsync(dealId), isSaving: useIsMutating({ mutationKey }) > 0 };
+  return { saveAsItem: () => mutateAsync(dealId), isSaving: useIsMutating({ mutationKey }) > 0 };
 }

@@ -1,5 +1,4 @@
 import {
-  infiniteQueryOptions,
   keepPreviousData,
   queryOptions,
   useInfiniteQuery,
@@ -27,6 +26,7 @@ import {
   type EventDetail,
   type Gift,
 } from '../../api';
+import { createPagedQuery, removeCachedRow } from './pagedQuery';
 import { useCountUsage } from './useUsageStatistics';
 
 export type EventAction = EventDetail['allowedActions'][number];
@@ -40,15 +40,11 @@ const ACTION_REQUESTS = {
   finish: finishEvent,
 } satisfies Record<EventAction, unknown>;
 
-export const eventsQuery = infiniteQueryOptions({
-  queryKey: ['events', 'list'],
-  queryFn: async ({ pageParam }) => (await listEvents({ query: { cursor: pageParam } })).data,
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: page => page.nextCursor,
-  select: data => data.pages.flatMap(page => page.items),
-});
+export const eventsQuery = createPagedQuery(['events', 'list'], cursor =>
+  listEvents({ query: { cursor } }),
+);
 
-export function createEventQuery(eventId: string) {
+function createEventQuery(eventId: string) {
   return queryOptions({
     queryKey: ['events', 'detail', eventId],
     queryFn: async () => (await getEvent({ path: { event_id: eventId } })).data,
@@ -66,12 +62,9 @@ export function useEvent(eventId: string) {
 export function useGiftCandidates(eventId: string, search: string) {
   const path = { event_id: eventId };
   return useInfiniteQuery({
-    queryKey: ['events', 'candidates', eventId, search],
-    queryFn: async ({ pageParam }) =>
-      (await listGiftCandidates({ path, query: { search, cursor: pageParam } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...createPagedQuery(['events', 'candidates', eventId, search], cursor =>
+      listGiftCandidates({ path, query: { search, cursor } }),
+    ),
     placeholderData: keepPreviousData,
     // A reopened picker must not start from the marks that it showed before the last change.
     gcTime: 0,
@@ -178,17 +171,7 @@ export function useDeleteEvent(eventId: string) {
   return useMutation({
     mutationFn: () => deleteEvent({ path: { event_id: eventId } }),
     onSuccess() {
-      queryClient.setQueryData(
-        eventsQuery.queryKey,
-        data =>
-          data && {
-            ...data,
-            pages: data.pages.map(page => ({
-              ...page,
-              items: page.items.filter(({ id }) => id !== eventId),
-            })),
-          },
-      );
+      removeCachedRow(queryClient, eventsQuery.queryKey, eventId);
       invalidateEventLists(queryClient);
       // A refetch would show an error on the detail screen while it closes.
       const { queryKey } = createEventQuery(eventId);

@@ -1,15 +1,14 @@
 import {
-  infiniteQueryOptions,
   keepPreviousData,
   queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
 
+import { HttpStatusCode } from 'axios';
 import {
   createItem,
   deleteItem,
@@ -25,51 +24,41 @@ import {
   type ItemSort,
   type ItemStatus,
   type ItemUpdate,
-  type PageItemSummary,
 } from '../../api';
 import type { PickedPhoto } from '../../services/platform';
+import { createPagedQuery, removeCachedRow } from './pagedQuery';
 import { createPriceHistoryQuery } from './usePrices';
 import { useCountUsage } from './useUsageStatistics';
 
 const LIST_KEY = ['items', 'list'];
-const HTTP_CREATED = 201;
 // A photo takes longer to send on a mobile connection than the default timeout allows.
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-export interface ItemFilter {
+interface ItemFilter {
   status?: ItemStatus;
   collectionId?: string;
   search?: string;
   sort?: ItemSort;
 }
 
-function selectItems(data: InfiniteData<PageItemSummary>) {
-  return data.pages.flatMap(page => page.items);
-}
-
 export function createItemsQuery(filter: ItemFilter = {}) {
   const { status = 'active', sort = 'newest', collectionId } = filter;
   const query = { status, sort, collectionId, search: filter.search?.trim() || undefined };
 
-  return infiniteQueryOptions({
-    queryKey: [...LIST_KEY, query],
-    queryFn: async ({ pageParam }) =>
-      (await listItems({ query: { ...query, cursor: pageParam } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: selectItems,
+  return {
+    ...createPagedQuery([...LIST_KEY, query], cursor => listItems({ query: { ...query, cursor } })),
     meta: { persist: query.search === undefined },
-  });
+  };
 }
 
-export function createItemQuery(itemId: string) {
+function createItemQuery(itemId: string) {
   return queryOptions({
     queryKey: ['items', 'detail', itemId],
     queryFn: async () => (await getItem({ path: { item_id: itemId } })).data,
   });
 }
 
-export const itemCountsQuery = queryOptions({
+const itemCountsQuery = queryOptions({
   queryKey: ['items', 'counts'],
   queryFn: async () => (await getItemCounts()).data,
 });
@@ -99,20 +88,6 @@ function cacheItem(queryClient: QueryClient, item: ItemDetail): void {
   invalidateItemLists(queryClient);
 }
 
-function removeFromCachedLists(queryClient: QueryClient, itemId: string): void {
-  queryClient.setQueriesData<InfiniteData<PageItemSummary>>(
-    { queryKey: LIST_KEY },
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map(page => ({
-          ...page,
-          items: page.items.filter(item => item.id !== itemId),
-        })),
-      },
-  );
-}
-
 /** `isCreated` is false when the link was already saved; `item` is then the existing one. */
 export function useSaveItem() {
   const queryClient = useQueryClient();
@@ -120,7 +95,7 @@ export function useSaveItem() {
   return useMutation({
     async mutationFn(body: ItemCreate) {
       const { data, status } = await createItem({ body });
-      return { item: data, isCreated: status === HTTP_CREATED };
+      return { item: data, isCreated: status === HttpStatusCode.Created };
     },
     onSuccess({ item, isCreated }) {
       cacheItem(queryClient, item);
@@ -167,7 +142,7 @@ function useStatusChange(changeStatus: typeof markItemBought | typeof restoreIte
   return useMutation({
     mutationFn: async (itemId: string) => (await changeStatus({ path: { item_id: itemId } })).data,
     onSuccess(item) {
-      removeFromCachedLists(queryClient, item.id);
+      removeCachedRow(queryClient, LIST_KEY, item.id);
       cacheItem(queryClient, item);
       // The history includes the tracking status, and a bought item is not checked.
       queryClient.invalidateQueries({ queryKey: createPriceHistoryQuery(item.id).queryKey });
@@ -193,7 +168,7 @@ export function useDeleteItem() {
       await deleteItem({ path: { item_id: itemId } });
     },
     onSuccess(_result, itemId) {
-      removeFromCachedLists(queryClient, itemId);
+      removeCachedRow(queryClient, LIST_KEY, itemId);
       invalidateItemLists(queryClient);
       // A refetch would show an error on the detail screen while it closes.
       const { queryKey } = createItemQuery(itemId);

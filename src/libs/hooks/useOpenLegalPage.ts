@@ -1,19 +1,11 @@
-import { Linking } from 'react-native';
-
 import { useLanguage } from '../../locales';
 import { usePlatform } from '../../services/platform';
-import { useErrorToast } from './useErrorToast';
+import { useOpenUrl } from './useOpenUrl';
 
-export function useOpenLegalPage(): (page: 'terms' | 'privacy') => Promise<void> {
+export function useOpenLegalPage(): (page: 'terms' | 'privacy') => void {
   const { apiUrl } = usePlatform();
   const language = useLanguage();
-  const showError = useErrorToast();
+  const openUrl = useOpenUrl();
 
-  return async page => {
-    try {
-      await Linking.openURL(`${apiUrl}/${page}?lang=${language}`);
-    } catch (error) {
-      showError(error);
-    }
-  };
+  return page => openUrl(`${apiUrl}/${page}?lang=${language}`);
 }

@@ -1,4 +1,4 @@
-export type { ColorName, Colors } from './colors';
+export type { ColorName } from './colors';
 export { durations, radii, shadows, sizes, spacing } from './metrics';
 export { fontFamilies, type FontWeight, type TextVariant, typography } from './typography';
 export { createStyles, type Theme, useTheme } from './useTheme';

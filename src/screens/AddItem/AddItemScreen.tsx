@@ -1,9 +1,17 @@
+import { HttpStatusCode } from 'axios';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button, FieldMessage, Header, QueryView, Screen } from '../../components';
-import { DiscardDialog, useDiscardGuard } from '../../components/DiscardDialog';
+import {
+  Button,
+  DiscardDialog,
+  FieldMessage,
+  Header,
+  QueryView,
+  Screen,
+  useDiscardGuard,
+} from '../../components';
 import { ItemFormSkeleton, useItemForm } from '../../components/ItemForm';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
@@ -16,8 +24,6 @@ import { PastePrompt } from './PastePrompt';
 import { PreviewFields } from './PreviewFields';
 import { useAddItemExits } from './useAddItemExits';
 import { useSavePreview } from './useSavePreview';
-
-const HTTP_UNPROCESSABLE = 422;
 
 export function AddItemScreen({ navigation, route }: ScreenProps<'AddItem'>) {
   const text = route.params?.text ?? '';
@@ -42,7 +48,7 @@ function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: 
   const submittedLink = preview?.url.replace(/^https:\/\//, '') ?? text;
   const link = editedLink ?? submittedLink;
   const isLinkEdited = link !== submittedLink;
-  const isLinkInvalid = hasErrorStatus(previewQuery.error, HTTP_UNPROCESSABLE);
+  const isLinkInvalid = hasErrorStatus(previewQuery.error, HttpStatusCode.UnprocessableEntity);
   const isLinkRead = !!preview && !preview.failure && !isLinkEdited;
   const needsLink = text === '' || isLinkInvalid;
 

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { CollectionSummary } from '../../api';
 import { CollectionNameForm, ConfirmDialog, OptionSheet, Sheet } from '../../components';
 import { useDeleteCollection, useRenameCollection } from '../../libs/hooks/useCollections';
-import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
-import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useConfirmation } from '../../libs/hooks/useConfirmation';
 
-export type CollectionActionStep = 'menu' | 'rename' | 'delete' | 'closed';
+export type CollectionActionStep = 'menu' | 'rename' | 'closed';
 
 type CollectionActionsProps = {
   collection: CollectionSummary;
@@ -16,21 +15,15 @@ type CollectionActionsProps = {
 /** A collection's menu, and the rename sheet and delete dialog that it leads to. */
 export function CollectionActions({ collection, step, onStepChange }: CollectionActionsProps) {
   const { t } = useTranslation(['collections', 'common']);
-  const getErrorMessage = useErrorMessage('collections');
-  const isOffline = useIsOffline();
   const renameCollection = useRenameCollection();
   const deleteCollection = useDeleteCollection();
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(deleteCollection);
 
   const handleClose = () => onStepChange('closed');
 
   const handleRename = async (name: string) => {
     await renameCollection.mutateAsync({ collectionId: collection.id, name });
     handleClose();
-  };
-
-  const openDeleteDialog = () => {
-    deleteCollection.reset();
-    onStepChange('delete');
   };
 
   return (
@@ -45,7 +38,7 @@ export function CollectionActions({ collection, step, onStepChange }: Collection
             label: t('common:actions.delete'),
             icon: 'trash-outline',
             destructive: true,
-            onSelect: openDeleteDialog,
+            onSelect: openDialog,
           },
         ]}
       />
@@ -57,16 +50,12 @@ export function CollectionActions({ collection, step, onStepChange }: Collection
         />
       </Sheet>
       <ConfirmDialog
-        visible={step === 'delete'}
+        {...dialogProps}
         title={t('delete.title', { name: collection.name })}
         message={t('delete.message')}
         confirmLabel={t('common:actions.delete')}
         destructive
-        pending={deleteCollection.isPending}
-        disabled={isOffline}
-        error={deleteCollection.error ? getErrorMessage(deleteCollection.error) : undefined}
-        onConfirm={() => deleteCollection.mutate(collection.id, { onSuccess: handleClose })}
-        onCancel={handleClose}
+        onConfirm={() => deleteCollection.mutate(collection.id, { onSuccess: closeDialog })}
       />
     </>
   );

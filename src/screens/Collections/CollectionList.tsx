@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,11 +6,12 @@ import { Avatar, DraggableList, EmptyState, IconButton, ListRow } from '../../co
 import { useReorderCollections } from '../../libs/hooks/useCollections';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useOpenCollection } from '../../libs/hooks/useOpenCollection';
 import { CollectionActions, type CollectionActionStep } from './CollectionActions';
 
 export function CollectionList({ collections }: { collections: CollectionSummary[] }) {
   const { t } = useTranslation('collections');
-  const navigation = useNavigation();
+  const openCollection = useOpenCollection();
   const showErrorToast = useErrorToast('collections');
   const isOffline = useIsOffline();
   const reorderCollections = useReorderCollections();
@@ -34,13 +34,7 @@ export function CollectionList({ collections }: { collections: CollectionSummary
       title={collection.name}
       subtitle={t('itemCount', { count: collection.itemCount })}
       leading={<Avatar name={collection.name} size={44} shape="square" />}
-      onPress={() =>
-        navigation.navigate(
-          'Tabs',
-          { screen: 'Wishlist', params: { collectionId: collection.id } },
-          { pop: true },
-        )
-      }
+      onPress={() => openCollection(collection.id)}
       trailing={
         <>
           <IconButton

@@ -26,12 +26,12 @@ export function SaveDealButton({ deal, ...buttonProps }: SaveDealButtonProps) {
   const openPaywall = usePaywall();
   const requestPushPermission = useRequestPushPermission();
   const isOffline = useIsOffline();
-  const { save, isSaving } = useSaveDeal(deal.id);
+  const { saveAsItem, isSaving } = useSaveDeal(deal.id);
   const { savedItemId, title } = deal;
 
   const handleSave = async (): Promise<void> => {
     try {
-      const savedDeal = await save();
+      const savedDeal = await saveAsItem();
       showToast({ message: t(savedDeal.isCreated ? 'card.saved' : 'card.alreadySaved') });
       requestPushPermission(savedDeal);
     } catch (error) {

@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
-import { Touchable, useShowToast } from '../../components';
+import { Touchable } from '../../components';
+import { useOpenUrl } from '../../libs/hooks/useOpenUrl';
 import { useCountUsage } from '../../libs/hooks/useUsageStatistics';
 
 type StoreLinkProps = { url: string; style: StyleProp<ViewStyle>; children: ReactNode };
 
 export function StoreLink({ url, style, children }: StoreLinkProps) {
   const { t } = useTranslation('deals');
-  const showToast = useShowToast();
+  const openUrl = useOpenUrl();
   const countUsage = useCountUsage();
 
   const openStore = () => {
     countUsage('deal_opened');
-    Linking.openURL(url).catch(() => showToast({ message: t('card.openFailed'), tone: 'danger' }));
+    openUrl(url);
   };
 
   return (

@@ -1,6 +1,6 @@
 import type { DealCard } from '../../api';
 
-export type BadgeKind = 'store' | 'ourData' | 'offer';
+type BadgeKind = 'store' | 'ourData' | 'offer';
 
 export function getBadgeKind({ discount }: DealCard): BadgeKind {
   if (discount === null) {

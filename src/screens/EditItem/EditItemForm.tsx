@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ItemDetail } from '../../api';
-import { Button, FieldMessage, Screen } from '../../components';
-import { DiscardDialog, useDiscardGuard } from '../../components/DiscardDialog';
+import { Button, DiscardDialog, FieldMessage, Screen, useDiscardGuard } from '../../components';
 import {
   CollectionsField,
   PhotoField,

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetail } from '../../api';
 import { Button, type ButtonProps, ConfirmDialog, useShowToast } from '../../components';
+import { useConfirmation } from '../../libs/hooks/useConfirmation';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { type EventAction, useEventAction } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { spacing } from '../../libs/theme';
-import { useConfirmation } from './useConfirmation';
 
 const ACTION_APPEARANCES: Record<EventAction, Pick<ButtonProps, 'icon' | 'variant'>> = {
   publish: { icon: 'paper-plane-outline', variant: 'primary' },
@@ -22,7 +22,7 @@ export function EventActions({ event }: { event: EventDetail }) {
   const showError = useErrorToast('events');
   const isOffline = useIsOffline();
   const transition = useEventAction(event.id);
-  const { openDialog, closeDialog, dialogProps } = useConfirmation(transition);
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(transition, 'events');
 
   const applyAction = (action: Exclude<EventAction, 'finish'>) =>
     // Undo outlives this screen, and the callbacks of `mutate` do not.

@@ -1,3 +1,4 @@
+import { HttpStatusCode } from 'axios';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, QueryView, Screen } from '../../components';
 import { useEvent } from '../../libs/hooks/useEvents';
@@ -14,7 +15,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   const eventQuery = useEvent(route.params.eventId);
   const event = eventQuery.data;
 
-  if (hasErrorStatus(eventQuery.error, 404)) {
+  if (hasErrorStatus(eventQuery.error, HttpStatusCode.NotFound)) {
     const showEvents = () => navigation.popTo('Tabs', { screen: 'Events' });
     return (
       <Screen header={<Header />} scrollable>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetail, Gift } from '../../api';
 import { ConfirmDialog, DraggableList, IconButton } from '../../components';
+import { useConfirmation } from '../../libs/hooks/useConfirmation';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useRemoveGift, useReorderGifts } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { spacing } from '../../libs/theme';
 import { GiftListHeading } from './GiftListHeading';
 import { GiftRow } from './GiftRow';
-import { useConfirmation } from './useConfirmation';
 
 /** The screen's scroll container, with `header` above the gifts. */
 export function GiftList({ event, header }: { event: EventDetail; header: ReactNode }) {
@@ -18,7 +18,7 @@ export function GiftList({ event, header }: { event: EventDetail; header: ReactN
   const isOffline = useIsOffline();
   const reorderGifts = useReorderGifts(event.id);
   const removeGift = useRemoveGift(event.id);
-  const { openDialog, closeDialog, dialogProps } = useConfirmation(removeGift);
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(removeGift, 'events');
   const [giftToRemove, setGiftToRemove] = useState<Gift>();
 
   const openRemovalDialog = (gift: Gift) => {

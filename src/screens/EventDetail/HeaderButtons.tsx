@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '../../api';
 import { ConfirmDialog, IconButton, useShowToast } from '../../components';
+import { useConfirmation } from '../../libs/hooks/useConfirmation';
 import { useDeleteEvent } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
-import { useConfirmation } from './useConfirmation';
 
 export function HeaderButtons({ event }: { event: EventDetail }) {
   const { t } = useTranslation(['events', 'common']);
@@ -12,7 +12,7 @@ export function HeaderButtons({ event }: { event: EventDetail }) {
   const showToast = useShowToast();
   const isOffline = useIsOffline();
   const deleteEvent = useDeleteEvent(event.id);
-  const { openDialog, closeDialog, dialogProps } = useConfirmation(deleteEvent);
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(deleteEvent, 'events');
 
   const handleDeleted = () => {
     closeDialog();

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { EventDetail } from '../../api';
 import { Button } from '../../components';
-import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useOpenUrl } from '../../libs/hooks/useOpenUrl';
 import { spacing } from '../../libs/theme';
 
 /** Opens `previewUrl`, because the page at `url` would show the owner which gifts are reserved. */
 export function PreviewButton({ event }: { event: EventDetail }) {
   const { t } = useTranslation('events');
-  const showError = useErrorToast();
+  const openUrl = useOpenUrl();
   const isOffline = useIsOffline();
 
   return (
@@ -18,7 +18,7 @@ export function PreviewButton({ event }: { event: EventDetail }) {
       variant="link"
       size="small"
       disabled={isOffline}
-      onPress={() => Linking.openURL(event.previewUrl).catch(showError)}
+      onPress={() => openUrl(event.previewUrl)}
       style={styles.button}
     />
   );

@@ -1,15 +1,15 @@
 import type { EventDetail } from '../../api';
 import { RevealDialog, SurpriseSwitch } from '../../components/Event';
+import { useConfirmation } from '../../libs/hooks/useConfirmation';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useSetSurprise } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
-import { useConfirmation } from './useConfirmation';
 
 export function SurpriseSetting({ event }: { event: EventDetail }) {
   const showError = useErrorToast('events');
   const isOffline = useIsOffline();
   const setSurprise = useSetSurprise(event.id);
-  const { openDialog, closeDialog, dialogProps } = useConfirmation(setSurprise);
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(setSurprise, 'events');
 
   const enableSurprise = () => setSurprise.mutate(true, { onError: showError });
   const disableSurprise = () => setSurprise.mutate(false, { onSuccess: closeDialog });

@@ -3,8 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EventDetail } from '../../api';
-import { Button, FieldMessage, FormTextField, Screen } from '../../components';
-import { DiscardDialog, useDiscardGuard } from '../../components/DiscardDialog';
+import {
+  Button,
+  DiscardDialog,
+  FieldMessage,
+  FormTextField,
+  Screen,
+  useDiscardGuard,
+} from '../../components';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useSaveEvent } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';

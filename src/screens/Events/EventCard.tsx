@@ -7,7 +7,7 @@ import { EventStateBadge } from '../../components/Event';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { spacing } from '../../libs/theme';
 import { parseCalendarDate } from '../../libs/utils/dates';
-import { joinMetadata } from '../../libs/utils/text';
+import { joinAccessibleName, joinMetadata } from '../../libs/utils/text';
 import { EventCover } from './EventCover';
 
 export function EventCard({ event }: { event: EventSummary }) {
@@ -26,7 +26,7 @@ export function EventCard({ event }: { event: EventSummary }) {
 
   return (
     <Touchable
-      aria-label={[event.title, t(`states.${event.state}`), metadata].join(', ')}
+      aria-label={joinAccessibleName([event.title, t(`states.${event.state}`), metadata])}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       style={styles.card}
     >

@@ -3,8 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, FieldMessage, Header, Screen, Text } from '../../components';
-import { EmailField } from '../../components/CredentialFields';
+import {
+  Button,
+  EmailField,
+  EmptyState,
+  FieldMessage,
+  Header,
+  Screen,
+  Text,
+} from '../../components';
 import { useRequestPasswordReset } from '../../libs/hooks/useAuth';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';

@@ -5,7 +5,7 @@ import { Icon, Photo, Text, Touchable } from '../../components';
 import { gridStyles } from '../../components/PhotoGrid';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { createStyles, radii, shadows, spacing } from '../../libs/theme';
-import { joinMetadata } from '../../libs/utils/text';
+import { joinAccessibleName, joinMetadata } from '../../libs/utils/text';
 
 const CHECKBOX_SIZE = 28;
 
@@ -27,7 +27,7 @@ export function CandidateCard({ candidate, isSelected, onPress }: CandidateCardP
   return (
     <Touchable
       role="checkbox"
-      aria-label={[title, metadata, note].filter(Boolean).join(', ')}
+      aria-label={joinAccessibleName([title, metadata, note])}
       aria-checked={isChecked}
       disabled={isInEvent}
       onPress={onPress}

@@ -12,24 +12,22 @@ import {
   SearchField,
 } from '../../components';
 import { COLUMN_COUNT, GridSkeleton, gridStyles } from '../../components/PhotoGrid';
-import { useDebouncedValue } from '../../libs/hooks/useDebouncedValue';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useAddGifts, useGiftCandidates } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useSearchText } from '../../libs/hooks/useSearchText';
 import { spacing } from '../../libs/theme';
+import { toggleValue } from '../../libs/utils/arrays';
 import type { ScreenProps } from '../../navigation/routes';
 import { CandidateCard } from './CandidateCard';
-
-const SEARCH_DELAY_MS = 250;
 
 export function GiftPickerScreen({ navigation, route }: ScreenProps<'GiftPicker'>) {
   const { t } = useTranslation(['events', 'wishlist']);
   const getErrorMessage = useErrorMessage('events');
   const isOffline = useIsOffline();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearchText();
   // In selection order, which becomes the order of the new gifts.
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const candidatesQuery = useGiftCandidates(route.params.eventId, search);
   const addGifts = useAddGifts(route.params.eventId);
 
@@ -37,10 +35,7 @@ export function GiftPickerScreen({ navigation, route }: ScreenProps<'GiftPicker'
     candidatesQuery.data?.length === 0 && search === '' && !candidatesQuery.isPlaceholderData;
   const selectedCount = selectedIds.length;
 
-  const toggleItem = (itemId: string) =>
-    setSelectedIds(ids =>
-      ids.includes(itemId) ? ids.filter(id => id !== itemId) : [...ids, itemId],
-    );
+  const toggleItem = (itemId: string) => setSelectedIds(ids => toggleValue(ids, itemId));
 
   const header = <Header title={t('gifts.add')} leading="close" />;
   if (hasNoItems) {

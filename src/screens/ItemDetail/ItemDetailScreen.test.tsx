@@ -126,8 +126,8 @@ describe('target price', () => {
   });
 
   it.each([
-    ['0', 'Enter a price above zero, such as 49.99.'],
-    ['abc', 'Enter a price above zero, such as 49.99.'],
+    ['0', 'Enter an amount above zero, like 49.99.'],
+    ['abc', 'Enter an amount above zero, like 49.99.'],
     ['100', 'Enter a price below the current 100 zł.'],
   ])('rejects %s', async (text, message) => {
     const { user } = await renderItemDetail();

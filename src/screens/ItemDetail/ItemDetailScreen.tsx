@@ -1,3 +1,4 @@
+import { HttpStatusCode } from 'axios';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, QueryView, Screen } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
@@ -16,7 +17,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   const isOffline = useIsOffline();
   const item = itemQuery.data;
 
-  if (hasErrorStatus(itemQuery.error, 404)) {
+  if (hasErrorStatus(itemQuery.error, HttpStatusCode.NotFound)) {
     return (
       <Screen header={<Header />} scrollable>
         <EmptyState

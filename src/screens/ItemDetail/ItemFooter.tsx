@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ItemDetail } from '../../api';
 import { Button, useShowToast } from '../../components';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useMarkItemBought, useRestoreItem } from '../../libs/hooks/useItems';
+import { useOpenUrl } from '../../libs/hooks/useOpenUrl';
 import { spacing } from '../../libs/theme';
 
 export function ItemFooter({ item }: { item: ItemDetail }) {
@@ -13,6 +14,7 @@ export function ItemFooter({ item }: { item: ItemDetail }) {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const showError = useErrorToast('item');
+  const openUrl = useOpenUrl();
   const isOffline = useIsOffline();
   const markBought = useMarkItemBought();
   const restore = useRestoreItem();
@@ -30,11 +32,6 @@ export function ItemFooter({ item }: { item: ItemDetail }) {
     }
   };
 
-  const openInStore = () =>
-    Linking.openURL(item.url).catch(() =>
-      showToast({ message: t('toasts.openFailed'), tone: 'danger' }),
-    );
-
   return (
     <View style={styles.buttons}>
       <Button
@@ -46,7 +43,11 @@ export function ItemFooter({ item }: { item: ItemDetail }) {
         onPress={() => change.mutate(item.id, { onSuccess: handleChanged, onError: showError })}
         style={styles.button}
       />
-      <Button label={t('actions.openInStore')} onPress={openInStore} style={styles.button} />
+      <Button
+        label={t('actions.openInStore')}
+        onPress={() => openUrl(item.url)}
+        style={styles.button}
+      />
     </View>
   );
 }

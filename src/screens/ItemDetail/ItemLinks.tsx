@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemDetail } from '../../api';
 import { Chip } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useOpenCollection } from '../../libs/hooks/useOpenCollection';
 import { spacing } from '../../libs/theme';
 
 /** The collections and events that contain the item. */
@@ -12,8 +13,7 @@ export function ItemLinks({ item }: { item: ItemDetail }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 
-  const openCollection = (collectionId: string) =>
-    navigation.navigate('Tabs', { screen: 'Wishlist', params: { collectionId } }, { pop: true });
+  const openCollection = useOpenCollection();
 
   return (
     <View style={styles.chips}>

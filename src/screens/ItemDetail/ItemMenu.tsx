@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemDetail } from '../../api';
 import { ConfirmDialog, IconButton, OptionSheet, useShowToast } from '../../components';
-import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
+import { useConfirmation } from '../../libs/hooks/useConfirmation';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useDeleteItem } from '../../libs/hooks/useItems';
@@ -15,8 +15,20 @@ export function ItemMenu({ item }: { item: ItemDetail }) {
   const { shareSheet } = usePlatform();
   const showError = useErrorToast();
   const isOffline = useIsOffline();
-  const [overlay, setOverlay] = useState<'menu' | 'deletion' | null>(null);
-  const closeOverlay = () => setOverlay(null);
+  const showToast = useShowToast();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const deleteItem = useDeleteItem();
+  const { openDialog, closeDialog, dialogProps } = useConfirmation(deleteItem);
+
+  // The text is the same whether or not a guest has reserved the gift, to keep the surprise.
+  const events = item.events.map(({ title }) => t('deletion.eventTitle', { title })).join(', ');
+  const eventWarning = events && ` ${t('deletion.events', { events })}`;
+
+  const handleDeleted = () => {
+    closeDialog();
+    showToast({ message: t('toasts.deleted') });
+    navigation.goBack();
+  };
 
   return (
     <>
@@ -31,12 +43,12 @@ export function ItemMenu({ item }: { item: ItemDetail }) {
         icon="ellipsis-horizontal"
         variant="overlay"
         label={t('common:actions.more')}
-        onPress={() => setOverlay('menu')}
+        onPress={() => setIsMenuVisible(true)}
       />
       <OptionSheet
-        visible={overlay === 'menu'}
+        visible={isMenuVisible}
         title={item.title}
-        onClose={closeOverlay}
+        onClose={() => setIsMenuVisible(false)}
         options={[
           {
             label: t('actions.shareLink'),
@@ -49,53 +61,18 @@ export function ItemMenu({ item }: { item: ItemDetail }) {
             icon: 'trash-outline',
             destructive: true,
             disabled: isOffline,
-            onSelect: () => setOverlay('deletion'),
+            onSelect: openDialog,
           },
         ]}
       />
-      <DeletionDialog item={item} visible={overlay === 'deletion'} onClose={closeOverlay} />
+      <ConfirmDialog
+        {...dialogProps}
+        title={t('deletion.title')}
+        message={t('deletion.message') + eventWarning}
+        confirmLabel={t('common:actions.delete')}
+        destructive
+        onConfirm={() => deleteItem.mutate(item.id, { onSuccess: handleDeleted })}
+      />
     </>
-  );
-}
-
-type DeletionDialogProps = { item: ItemDetail; visible: boolean; onClose: () => void };
-
-/** The text is the same whether or not a guest has reserved the gift, to keep the surprise. */
-function DeletionDialog({ item, visible, onClose }: DeletionDialogProps) {
-  const { t } = useTranslation(['item', 'common']);
-  const navigation = useNavigation();
-  const showToast = useShowToast();
-  const getErrorMessage = useErrorMessage('item');
-  const isOffline = useIsOffline();
-  const deletion = useDeleteItem();
-  const events = item.events.map(({ title }) => t('deletion.eventTitle', { title })).join(', ');
-  const eventWarning = events && ` ${t('deletion.events', { events })}`;
-
-  const handleDeleted = () => {
-    onClose();
-    showToast({ message: t('toasts.deleted') });
-    navigation.goBack();
-  };
-
-  const handleCancel = () => {
-    onClose();
-    if (deletion.isError) {
-      deletion.reset();
-    }
-  };
-
-  return (
-    <ConfirmDialog
-      visible={visible}
-      title={t('deletion.title')}
-      message={t('deletion.message') + eventWarning}
-      confirmLabel={t('common:actions.delete')}
-      destructive
-      disabled={isOffline}
-      pending={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-      onConfirm={() => deletion.mutate(item.id, { onSuccess: handleDeleted })}
-      onCancel={handleCancel}
-    />
   );
 }

@@ -9,10 +9,8 @@ import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useUpdateItem } from '../../libs/hooks/useItems';
+import { usePriceSchemas } from '../../libs/hooks/usePriceSchemas';
 import { spacing } from '../../libs/theme';
-import { parsePriceInput } from '../../libs/utils/prices';
-
-const EXAMPLE_PRICE = 49.99;
 
 type TargetPriceFormProps = { item: ItemDetail; currentPrice: number; onSaved: () => void };
 
@@ -21,28 +19,19 @@ export function TargetPriceForm({ item, currentPrice, onSaved }: TargetPriceForm
   const { formatAmount, formatPrice } = useFormatters();
   const getErrorMessage = useErrorMessage('item');
   const isOffline = useIsOffline();
-  const update = useUpdateItem();
+  const updateItem = useUpdateItem();
   const price = formatPrice(currentPrice, item.currency);
-  const parseAmount = (text: string) => Number(parsePriceInput(text));
-
-  const schema = z.object({
-    target: z
-      .string()
-      .refine(
-        text => parseAmount(text) > 0,
-        t('target.invalid', { example: formatAmount(EXAMPLE_PRICE) }),
-      )
-      .refine(text => parseAmount(text) < currentPrice, t('target.tooHigh', { price })),
-  });
+  const { targetPriceSchema } = usePriceSchemas(item);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(z.object({ target: targetPriceSchema })),
     defaultValues: { target: item.targetPrice === null ? '' : formatAmount(item.targetPrice) },
   });
 
   const saveTarget = (targetPrice: string | null) =>
-    update.mutate({ itemId: item.id, changes: { targetPrice } }, { onSuccess: onSaved });
-  const submit = handleSubmit(({ target }) => saveTarget(parsePriceInput(target)));
-  const isRemoving = update.isPending && update.variables.changes.targetPrice === null;
+    updateItem.mutate({ itemId: item.id, changes: { targetPrice } }, { onSuccess: onSaved });
+  const canSubmit = !isOffline && !updateItem.isPending;
+  const submit = handleSubmit(({ target }) => canSubmit && saveTarget(target));
+  const isRemoving = updateItem.isPending && updateItem.variables.changes.targetPrice === null;
 
   return (
     <View style={styles.form}>
@@ -53,20 +42,18 @@ export function TargetPriceForm({ item, currentPrice, onSaved }: TargetPriceForm
         label={t('target.title')}
         hideLabel
         hint={t('target.current', { price })}
-        trailing={
-          <Text color="textSecondary" style={styles.currency}>
-            {item.currency}
-          </Text>
-        }
+        unit={item.currency}
         inputMode="decimal"
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      {update.error && <FieldMessage tone="danger" message={getErrorMessage(update.error)} />}
+      {updateItem.error && (
+        <FieldMessage tone="danger" message={getErrorMessage(updateItem.error)} />
+      )}
       <Button
         label={t('common:actions.save')}
         disabled={isOffline || isRemoving}
-        pending={update.isPending && !isRemoving}
+        pending={updateItem.isPending && !isRemoving}
         onPress={() => submit()}
       />
       {item.targetPrice !== null && (
@@ -74,7 +61,7 @@ export function TargetPriceForm({ item, currentPrice, onSaved }: TargetPriceForm
           label={t('target.remove')}
           variant="dangerText"
           size="small"
-          disabled={isOffline || update.isPending}
+          disabled={!canSubmit}
           pending={isRemoving}
           onPress={() => saveTarget(null)}
         />
@@ -85,5 +72,4 @@ export function TargetPriceForm({ item, currentPrice, onSaved }: TargetPriceForm
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  currency: { paddingHorizontal: spacing.md },
 });

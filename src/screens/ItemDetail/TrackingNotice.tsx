@@ -8,7 +8,7 @@ import { useCheckItemAgain } from '../../libs/hooks/usePrices';
 import { useRequestPushPermission } from '../../libs/hooks/usePushPermission';
 import { createStyles, radii, spacing } from '../../libs/theme';
 
-export type NoticeKind = Exclude<TrackingStatus, 'active'> | 'awaitingPrice';
+type NoticeKind = Exclude<TrackingStatus, 'active'> | 'awaitingPrice';
 
 const ICONS: Record<NoticeKind, IconName> = {
   untracked: 'eye-off-outline',

@@ -4,6 +4,7 @@ import type { AlertKind, InboxAlert } from '../../api';
 import { Badge, type BadgeProps, Photo, Price, Text, Touchable } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { createStyles, radii, spacing } from '../../libs/theme';
+import { joinAccessibleName } from '../../libs/utils/text';
 
 export const ALERT_PHOTO_SIZE = 64;
 
@@ -35,7 +36,7 @@ export function AlertRow({ alert, onPress }: AlertRowProps) {
   return (
     <Touchable
       feedback="fade"
-      aria-label={accessibleParts.filter(Boolean).join(', ')}
+      aria-label={joinAccessibleName(accessibleParts)}
       onPress={onPress}
       style={styles.row}
     >

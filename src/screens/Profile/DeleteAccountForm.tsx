@@ -3,8 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FieldMessage, Icon, Text } from '../../components';
-import { PasswordField } from '../../components/CredentialFields';
+import { Button, FieldMessage, Icon, PasswordField, Text } from '../../components';
 import { useDeleteAccount } from '../../libs/hooks/useAccount';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';

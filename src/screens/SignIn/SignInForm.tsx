@@ -4,8 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, FieldMessage } from '../../components';
-import { EmailField, PasswordField } from '../../components/CredentialFields';
+import { Button, EmailField, FieldMessage, PasswordField } from '../../components';
 import { useSignIn } from '../../libs/hooks/useAuth';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';

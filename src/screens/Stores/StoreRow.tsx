@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { DealStore } from '../../api';
 import { Avatar, Button, IconButton, ListRow, useShowToast } from '../../components';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
+import { useIsCompactScreen } from '../../libs/hooks/useIsCompactScreen';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useUpdateStoreFollow, type FollowChanges } from '../../libs/hooks/useStores';
 import { spacing } from '../../libs/theme';
 
 export const STORE_AVATAR_SIZE = 44;
-// On a narrower screen, or with large text, the store's name needs the avatar's space.
-const MIN_WIDTH_WITH_AVATAR = 350;
 
 export function StoreRow({ store }: { store: DealStore }) {
   const { t } = useTranslation('deals');
@@ -18,8 +17,8 @@ export function StoreRow({ store }: { store: DealStore }) {
   const showError = useErrorToast('deals');
   const isOffline = useIsOffline();
   const { mutateAsync } = useUpdateStoreFollow();
-  const { width, fontScale } = useWindowDimensions();
-  const showsAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
+  // On a compact screen the store's name needs the avatar's space.
+  const showsAvatar = !useIsCompactScreen();
   const { followed, hidden, dealCount, name } = store;
 
   const updateFollow = (changes: FollowChanges) =>

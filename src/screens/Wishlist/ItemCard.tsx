@@ -5,6 +5,7 @@ import type { ItemSummary } from '../../api';
 import { Badge, Photo, Price, Text, Touchable } from '../../components';
 import { gridStyles } from '../../components/PhotoGrid';
 import { useFormatters } from '../../libs/hooks/useFormatters';
+import { joinAccessibleName } from '../../libs/utils/text';
 
 export function ItemCard({ item }: { item: ItemSummary }) {
   const { t } = useTranslation('wishlist');
@@ -15,15 +16,13 @@ export function ItemCard({ item }: { item: ItemSummary }) {
   const drop = item.dropAmount && formatPrice(item.dropAmount, item.currency);
   const stockNoteKey = getStockNoteKey(item);
   const stockNote = stockNoteKey && t(stockNoteKey);
-  const accessibleName = [
+  const accessibleName = joinAccessibleName([
     item.title,
     price,
     drop && t('card.cheaperBy', { amount: drop }),
     stockNote,
     item.storeName,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
 
   return (
     <Touchable

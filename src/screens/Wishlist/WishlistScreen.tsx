@@ -35,7 +35,7 @@ export function WishlistScreen(screenProps: WishlistScreenProps) {
   }, [collectionId, search, sort]);
 
   const account = accountQuery.data;
-  const isFiltered = collectionId !== undefined || search !== undefined;
+  const isFiltered = collectionId !== undefined || search !== '';
   const hasNoItems = account?.itemCount === 0 && itemsQuery.data?.length === 0 && !isFiltered;
   // The count covers the whole wishlist, so it would mislead above a filtered grid.
   const cheaperCount = isFiltered ? 0 : (countsQuery.data?.cheaperCount ?? 0);

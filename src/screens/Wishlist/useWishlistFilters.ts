@@ -2,22 +2,19 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import type { ItemSort } from '../../api';
 import { useCollections } from '../../libs/hooks/useCollections';
-import { useDebouncedValue } from '../../libs/hooks/useDebouncedValue';
+import { useSearchText } from '../../libs/hooks/useSearchText';
 import type { TabParamList } from '../../navigation/routes';
 
 export const DEFAULT_SORT: ItemSort = 'newest';
-
-const SEARCH_DELAY_MS = 250;
 
 export type WishlistScreenProps = BottomTabScreenProps<TabParamList, 'Wishlist'>;
 
 /** The collection filter is a route parameter, so that the Collections screen can set it. */
 export function useWishlistFilters({ navigation, route }: WishlistScreenProps) {
   const collections = useCollections().data ?? [];
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearchText();
   const [sort, setSort] = useState<ItemSort>(DEFAULT_SORT);
 
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS) || undefined;
   // The selection lapses when its collection is deleted.
   const collectionId = collections.find(({ id }) => id === route.params?.collectionId)?.id;
   const setCollectionId = (id: string | undefined) => navigation.setParams({ collectionId: id });

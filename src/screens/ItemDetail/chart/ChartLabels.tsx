@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text, type TextProps } from '../../../components/Text';
+import { Text, type TextProps } from '../../../components';
 import { useFormatters } from '../../../libs/hooks/useFormatters';
 import { type ChartGeometry, getCenteredLeft, isSavedLabelAbove } from './chartGeometry';
 

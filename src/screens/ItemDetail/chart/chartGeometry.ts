@@ -7,9 +7,9 @@ const MIN_BAND_WIDTH = 2;
 const DENSE_STEP_WIDTH = 4;
 const LINE_WIDTHS = { regular: 2.5, dense: 1.25 };
 
-export type Point = { x: number; y: number };
-export type PlotArea = { left: number; right: number; top: number; bottom: number };
-export type Band = { x: number; width: number };
+type Point = { x: number; y: number };
+type PlotArea = { left: number; right: number; top: number; bottom: number };
+type Band = { x: number; width: number };
 export type Cursor = Point & { time: number; step: PriceStep };
 
 export type ChartGeometry = {

@@ -1,12 +1,13 @@
+import type { FlatNamespace } from 'i18next';
 import { useState } from 'react';
-import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
-import { useIsOffline } from '../../libs/hooks/useIsOffline';
+import { useErrorMessage } from './useErrorMessage';
+import { useIsOffline } from './useIsOffline';
 
 type ConfirmedMutation = { isPending: boolean; error: Error | null; reset: () => void };
 
 /** The state of a `ConfirmDialog` that runs `mutation` and shows its progress and its error. */
-export function useConfirmation(mutation: ConfirmedMutation) {
-  const getErrorMessage = useErrorMessage('events');
+export function useConfirmation(mutation: ConfirmedMutation, errorNamespace?: FlatNamespace) {
+  const getErrorMessage = useErrorMessage(errorNamespace);
   const isOffline = useIsOffline();
   const [isVisible, setIsVisible] = useState(false);
 
