@@ -27,7 +27,12 @@ export function SignedInNavigator() {
   return (
     <StackContainer linking={signedInLinking}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      {/* Since iOS 26 a swipe anywhere goes back, which competes with dragging on the chart. */}
+      <Stack.Screen
+        name="ItemDetail"
+        component={ItemDetailScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Collections" component={CollectionsScreen} />
       <Stack.Screen name="Bought" component={BoughtScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />

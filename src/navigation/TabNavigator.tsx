@@ -54,6 +54,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height, which an enlarged label would overflow on Android.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: sizes.header + insets.bottom }],

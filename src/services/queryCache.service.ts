@@ -19,8 +19,13 @@ declare module '@tanstack/react-query' {
   }
 }
 
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
 const STALE_TIME_MS = 30_000;
 const RETRY_DELAY_MS = 300;
+// The cache is one SQLite row, and Android cannot read a row above 2 MB. A Cyrillic letter takes
+// two bytes.
+const MAX_PERSISTED_CHARACTERS = 1_000_000;
 const MAX_PERSISTED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient(): QueryClient {
@@ -47,18 +52,35 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
 }
 
 /** A query whose last refetch failed still has data, and is restored without the error. */
-function serializeWithoutErrors(persisted: PersistedClient): string {
-  const queries = persisted.clientState.queries.map(query => ({
+function clearError(query: PersistedQuery): PersistedQuery {
+  return {
     ...query,
     state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-  }));
+  };
+}
+
+/** Keeps the most recently updated queries that fit in `MAX_PERSISTED_CHARACTERS`. */
+function limitSize(queries: PersistedQuery[]): PersistedQuery[] {
+  let remainingCharacters = MAX_PERSISTED_CHARACTERS;
+  return [...queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .filter(query => {
+      const characterCount = JSON.stringify(query).length;
+      const fits = characterCount <= remainingCharacters;
+      remainingCharacters -= fits ? characterCount : 0;
+      return fits;
+    });
+}
+
+function serializeCache(persisted: PersistedClient): string {
+  const queries = limitSize(persisted.clientState.queries.map(clearError));
   return JSON.stringify({ ...persisted, clientState: { ...persisted.clientState, queries } });
 }
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: QUERY_CACHE_KEY,
-  serialize: serializeWithoutErrors,
+  serialize: serializeCache,
   retry: removeOldestQuery,
 });
 

@@ -1,4 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  usePreventRemoveContext,
+} from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { usePlatform } from '../../services/platform';
@@ -31,11 +36,15 @@ export function useHasPendingShare(): boolean {
 export function useSharedLinks(): void {
   const navigation = useNavigation();
   const share = useContext(PendingShareContext);
+  const { preventedRoutes } = usePreventRemoveContext();
+  const hasUnsavedForm = Object.values(preventedRoutes).some(route => route.preventRemove);
 
   useEffect(() => {
     if (share) {
-      navigation.navigate('AddItem', { text: share.text });
+      // `navigate` reuses an open Add item screen, which would discard what the user has typed.
+      const createAction = hasUnsavedForm ? StackActions.push : CommonActions.navigate;
+      navigation.dispatch(createAction('AddItem', { text: share.text }));
       share.dismiss();
     }
-  }, [navigation, share]);
+  }, [hasUnsavedForm, navigation, share]);
 }

@@ -116,6 +116,17 @@ describe('entering a link', () => {
     expect(await screen.findByDisplayValue('Armchair Fjord')).toBeOnTheScreen();
   });
 
+  test('saves the link with a typed title when the preview request is refused', async () => {
+    const server = createServer();
+    server.fail('POST', '/previews', { status: 429, code: 'rate_limited' });
+    await openPreview(BLOCKED_URL, server);
+    await fillField('Title', 'Laptop');
+
+    await saveItem();
+
+    expect(server.state.items).toMatchObject([{ url: BLOCKED_URL, title: 'Laptop' }]);
+  });
+
   test('opens the existing item for a duplicate', async () => {
     const server = createServer();
     server.state.items = [buildItem({ url: PREVIEW.url })];

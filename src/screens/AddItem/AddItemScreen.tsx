@@ -20,6 +20,7 @@ import { spacing } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorStatus } from '../../services/apiError';
 import { LinkField } from './LinkField';
+import { LinkOnlyFields } from './LinkOnlyFields';
 import { PastePrompt } from './PastePrompt';
 import { PreviewFields } from './PreviewFields';
 import { useAddItemExits } from './useAddItemExits';
@@ -51,6 +52,7 @@ function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: 
   const isLinkInvalid = hasErrorStatus(previewQuery.error, HttpStatusCode.UnprocessableEntity);
   const isLinkRead = !!preview && !preview.failure && !isLinkEdited;
   const needsLink = text === '' || isLinkInvalid;
+  const requestError = preview ? null : previewQuery.error;
 
   const { control, handleSubmit, hasChanges } = useItemForm(preview ?? {});
   const discardGuard = useDiscardGuard(hasChanges || isLinkEdited);
@@ -84,6 +86,18 @@ function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: 
     )();
   }
 
+  const retryPreview = () => previewQuery.refetch();
+  const fields =
+    requestError && !isOffline ? (
+      <LinkOnlyFields control={control} error={requestError} onRetry={retryPreview} />
+    ) : (
+      <QueryView query={previewQuery} skeleton={<ItemFormSkeleton />}>
+        {() =>
+          preview && <PreviewFields control={control} preview={preview} onRetry={retryPreview} />
+        }
+      </QueryView>
+    );
+
   const footer = (
     <>
       {savePreview.isError && (
@@ -98,9 +112,9 @@ function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: 
       ) : (
         <Button
           label={t('save')}
-          disabled={isOffline || !preview || previewQuery.isFetching}
+          disabled={isOffline || !(preview || requestError) || previewQuery.isFetching}
           pending={savePreview.isPending}
-          onPress={() => preview && saveItem(preview.url)}
+          onPress={() => saveItem(preview?.url ?? text)}
         />
       )}
     </>
@@ -121,21 +135,7 @@ function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: 
         onChangeText={setEditedLink}
         onSubmit={readLink}
       />
-      {needsLink ? (
-        <PastePrompt onPaste={readLink} />
-      ) : (
-        <QueryView query={previewQuery} skeleton={<ItemFormSkeleton />}>
-          {() =>
-            preview && (
-              <PreviewFields
-                control={control}
-                preview={preview}
-                onRetry={() => previewQuery.refetch()}
-              />
-            )
-          }
-        </QueryView>
-      )}
+      {needsLink ? <PastePrompt onPaste={readLink} /> : fields}
       <DiscardDialog guard={discardGuard} />
     </Screen>
   );

@@ -50,6 +50,15 @@ test('adds the selection in its order, across a search', async () => {
   expect(event.gifts.map(({ title }) => title)).toEqual(['Lamp', 'Tent', 'Sofa']);
 });
 
+test('closing asks before it discards the selection', async () => {
+  await renderPicker();
+  fireEvent.press(getCheckbox('Tent'));
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 test('a second press clears the selection', async () => {
   await renderPicker();
 

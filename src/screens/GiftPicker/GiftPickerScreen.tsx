@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
+  DiscardDialog,
   EmptyState,
   FieldMessage,
   Header,
@@ -10,6 +11,7 @@ import {
   QueryView,
   Screen,
   SearchField,
+  useDiscardGuard,
 } from '../../components';
 import { COLUMN_COUNT, GridSkeleton, gridStyles } from '../../components/PhotoGrid';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
@@ -34,8 +36,14 @@ export function GiftPickerScreen({ navigation, route }: ScreenProps<'GiftPicker'
   const hasNoItems =
     candidatesQuery.data?.length === 0 && search === '' && !candidatesQuery.isPlaceholderData;
   const selectedCount = selectedIds.length;
+  const discardGuard = useDiscardGuard(selectedCount > 0);
 
   const toggleItem = (itemId: string) => setSelectedIds(ids => toggleValue(ids, itemId));
+
+  const handleAdded = () => {
+    discardGuard.allowLeaving();
+    navigation.goBack();
+  };
 
   const header = <Header title={t('gifts.add')} leading="close" />;
   if (hasNoItems) {
@@ -61,7 +69,7 @@ export function GiftPickerScreen({ navigation, route }: ScreenProps<'GiftPicker'
         }
         disabled={isOffline || selectedCount === 0}
         pending={addGifts.isPending}
-        onPress={() => addGifts.mutate(selectedIds, { onSuccess: () => navigation.goBack() })}
+        onPress={() => addGifts.mutate(selectedIds, { onSuccess: handleAdded })}
       />
     </>
   );
@@ -94,6 +102,7 @@ export function GiftPickerScreen({ navigation, route }: ScreenProps<'GiftPicker'
           />
         )}
       </QueryView>
+      <DiscardDialog guard={discardGuard} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ItemSort } from '../../api';
 import { Chip, IconButton, OptionSheet, SearchField } from '../../components';
 import { spacing } from '../../libs/theme';
@@ -56,23 +56,26 @@ function CollectionChips({ filters }: { filters: WishlistFilters }) {
   const choices = [{ id: undefined, name: t('allItems') }, ...filters.collections];
 
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      role="radiogroup"
+      aria-label={t('collectionFilter')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-    >
-      <View role="radiogroup" aria-label={t('collectionFilter')} style={styles.controls}>
-        {choices.map(({ id, name }) => (
-          <Chip
-            key={id ?? 'all'}
-            role="radio"
-            label={name}
-            selected={id === filters.collectionId}
-            onPress={() => filters.setCollectionId(id)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+      // Every mounted chip renders again when a page of items loads.
+      windowSize={3}
+      contentContainerStyle={styles.controls}
+      data={choices}
+      keyExtractor={({ id }) => id ?? 'all'}
+      renderItem={({ item: { id, name } }) => (
+        <Chip
+          role="radio"
+          label={name}
+          selected={id === filters.collectionId}
+          onPress={() => filters.setCollectionId(id)}
+        />
+      )}
+    />
   );
 }
 
