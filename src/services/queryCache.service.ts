@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient, type Query } from '@tanstack/react-query';
 import {
   removeOldestQuery,
   type PersistedClient,
@@ -26,6 +26,8 @@ const RETRY_DELAY_MS = 300;
 // The cache is one SQLite row, and Android cannot read a row above 2 MB. A Cyrillic letter takes
 // two bytes.
 const MAX_PERSISTED_CHARACTERS = 1_000_000;
+// A restored list refetches all of its pages, one after another.
+const MAX_PERSISTED_PAGE_COUNT = 10;
 const MAX_PERSISTED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient(): QueryClient {
@@ -59,6 +61,20 @@ function clearError(query: PersistedQuery): PersistedQuery {
   };
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function limitPages(query: PersistedQuery): PersistedQuery {
+  const { data } = query.state;
+  if (!isInfiniteData(data)) {
+    return query;
+  }
+  const pages = data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT);
+  const pageParams = data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT);
+  return { ...query, state: { ...query.state, data: { pages, pageParams } } };
+}
+
 /** Keeps the most recently updated queries that fit in `MAX_PERSISTED_CHARACTERS`. */
 function limitSize(queries: PersistedQuery[]): PersistedQuery[] {
   let remainingCharacters = MAX_PERSISTED_CHARACTERS;
@@ -73,7 +89,7 @@ function limitSize(queries: PersistedQuery[]): PersistedQuery[] {
 }
 
 function serializeCache(persisted: PersistedClient): string {
-  const queries = limitSize(persisted.clientState.queries.map(clearError));
+  const queries = limitSize(persisted.clientState.queries.map(clearError).map(limitPages));
   return JSON.stringify({ ...persisted, clientState: { ...persisted.clientState, queries } });
 }
 

@@ -9,6 +9,9 @@ import { useIsOffline } from './useIsOffline';
 import { createItemsQuery } from './useItems';
 import { storesQuery } from './useStores';
 
+// Each collection costs one request at every launch, and their number is unlimited.
+const MAX_PREFETCHED_COLLECTION_COUNT = 20;
+
 /** Sends one request at a time, so that the visible screen's requests are not held up. */
 async function prefetchLists(queryClient: QueryClient, signal: AbortSignal): Promise<void> {
   const steps = [
@@ -20,7 +23,8 @@ async function prefetchLists(queryClient: QueryClient, signal: AbortSignal): Pro
     () => queryClient.prefetchQuery(storesQuery),
   ];
   await queryClient.prefetchQuery(collectionsQuery);
-  for (const { id: collectionId } of queryClient.getQueryData(collectionsQuery.queryKey) ?? []) {
+  const collections = queryClient.getQueryData(collectionsQuery.queryKey) ?? [];
+  for (const { id: collectionId } of collections.slice(0, MAX_PREFETCHED_COLLECTION_COUNT)) {
     steps.push(() => queryClient.prefetchInfiniteQuery(createItemsQuery({ collectionId })));
   }
   for (const prefetch of steps) {
