@@ -139,6 +139,18 @@ async def test_invalid_input_is_refused(owner, url, fields, expected_code):
     assert get_error(response) == (422, expected_code)
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_url"),
+    [
+        ("Blue hoodie: shop.example/hoodie!", "https://shop.example/hoodie"),
+        ("https://shop.example/hoodie Blue hoodie", "https://shop.example/hoodie"),
+        ("https://shop.example/hoodie!", "https://shop.example/hoodie!"),
+    ],
+)
+async def test_url_is_a_link_or_shared_text(owner, text, expected_url):
+    assert (await save_link(owner, text, title="Hoodie")).json()["url"] == expected_url
+
+
 async def test_variants_are_separate_items(owner):
     first = await save_link(owner, f"{UNREADABLE_URL}?variant=1")
     second = await save_link(owner, f"{UNREADABLE_URL}?variant=2&utm_source=x")

@@ -9,7 +9,7 @@ class InvalidLinkError(InvalidRequestError):
     code = "invalid_url"
 
 
-def parse_link(url: str) -> str:
+def _normalize_link(url: str) -> str:
     try:
         return normalize_url(url)
     except InvalidUrlError as error:
@@ -24,7 +24,12 @@ def parse_shared_text(text: str) -> tuple[str, str | None]:
     # `find_url` may have added the scheme.
     before, _, after = text.partition(url if url in text else url.partition("://")[2])
     title = _clean_title(before) or _clean_title(after)
-    return parse_link(url), title or None
+    return _normalize_link(url), title or None
+
+
+def parse_link_or_text(text: str) -> str:
+    """A lone link is taken whole, since it can end in punctuation that running text would drop."""
+    return _normalize_link(text) if len(text.split()) == 1 else parse_shared_text(text)[0]
 
 
 def _clean_title(text: str) -> str:

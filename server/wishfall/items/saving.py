@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from wishfall.accounts.locks import lock_user
 from wishfall.accounts.models import User
 from wishfall.accounts.plans import get_item_limit
-from wishfall.capture.links import parse_link
+from wishfall.capture.links import parse_link_or_text
 from wishfall.capture.models import Preview
 from wishfall.capture.service import capture_preview, find_latest_preview, get_preview_observation
 from wishfall.clock import get_now
@@ -40,7 +40,7 @@ async def save_link(
     Raises `ItemLimitReachedError` at the plan's limit. The user's row stays locked until the
     caller commits, which serializes concurrent saves.
     """
-    url = parse_link(request.url)
+    url = parse_link_or_text(request.url)
     if existing_item := await find_item_by_url(session, user_id, url):
         return SaveResult(existing_item, is_created=False)
     preview = await _find_or_capture_preview(session, context, user_id, url)

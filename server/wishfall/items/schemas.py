@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from wishfall.capture.schemas import MAX_SHARED_TEXT_LENGTH
 from wishfall.items.models import MAX_TITLE_LENGTH, ItemStatus
 from wishfall.media.schemas import Photo
 from wishfall.schemas import ApiModel, CurrencyCode, Money, MoneyInput, RequestModel
@@ -21,7 +22,7 @@ class ItemSort(StrEnum):
 class ItemCreate(RequestModel):
     """`title` defaults to the page's title. `savedPrice` is typed by the user, never observed."""
 
-    url: str
+    url: str = Field(max_length=MAX_SHARED_TEXT_LENGTH, description="A link, or text with one.")
     title: Title | None = None
     saved_price: MoneyInput | None = None
     currency: CurrencyCode | None = None
