@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
-
 import { App } from '../src/App';
 import { fontFamilies } from '../src/libs/theme';
 import type { PlatformServices } from '../src/services/platform';

@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
-
 import { DEMO_PASSWORD } from '../dev/constants';
 import { createSession, getAccount, refreshSession } from '../src/api';
 import { createUniqueEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/locators';
 
 async function fillCredentials(page: Page, email: string, password: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);

@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { createItem, getEvent } from '../src/api';
 import type { TestAccount } from './support/accounts';
 import { createDemoProduct } from './support/demoStores';
 import { expect, test } from './support/fixtures';
 import { createPublishedEvent, getGiftCard, reserveAsAnotherGuest } from './support/guest';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/locators';
 
 async function createEventWithGifts(account: TestAccount, titles: string[]) {
   const products = await Promise.all(titles.map(title => createDemoProduct({ title })));

@@ -1,5 +1,4 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
-
 import { deleteEvent, pauseEvent, removeGift, type EventDetail } from '../src/api';
 import { createDemoProduct } from './support/demoStores';
 import {

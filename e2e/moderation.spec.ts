@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-
 import { expectNoAxeViolations, signInToConsole } from './support/guest';
 import { expect, test } from './support/guestFixtures';
 

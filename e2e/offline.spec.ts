@@ -1,18 +1,10 @@
 import type { Page } from '@playwright/test';
-
-import { createItem } from '../src/api';
 import { QUERY_CACHE_KEY } from '../src/services/storageKeys';
-import type { TestAccount } from './support/accounts';
-import { createDemoProduct } from './support/demoStores';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { saveDemoProduct } from './support/saving';
 
 const BANNER = 'Offline · showing your saved lists';
-
-async function saveItem({ client }: TestAccount, title: string): Promise<string> {
-  const { url } = await createDemoProduct({ title });
-  return (await createItem({ client, body: { url } })).data.id;
-}
 
 function getVisibleText(page: Page, text: string) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -40,7 +32,7 @@ test('an opened item and the wishlist are readable offline after a reload', asyn
   account,
   openApp,
 }) => {
-  const itemId = await saveItem(account, 'Pendant lamp');
+  const { id: itemId } = await saveDemoProduct(account, { title: 'Pendant lamp' });
   await openApp(`/items/${itemId}`);
   await waitUntilPersisted(page, `"detail","${itemId}"`);
   await waitUntilPersisted(page, '"status":"bought"');
@@ -60,7 +52,7 @@ test('reconnecting refreshes the wishlist', async ({ page, context, account, ope
   await expect(page.getByText('0/20')).toBeVisible();
   await context.setOffline(true);
   await expect(page.getByText(BANNER)).toBeVisible();
-  await saveItem(account, 'Oak stool');
+  await saveDemoProduct(account, { title: 'Oak stool' });
 
   await context.setOffline(false);
 

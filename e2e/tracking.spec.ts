@@ -1,19 +1,13 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-
 import type { Page } from '@playwright/test';
-
-import { createItem, updateAccount } from '../src/api';
-import type { TestAccount } from './support/accounts';
+import { updateAccount } from '../src/api';
 import { dragOnChart } from './support/chart';
-import { createDemoProduct } from './support/demoStores';
 import { SERVER_DIRECTORY, SERVER_ENVIRONMENT } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { saveDemoProduct } from './support/saving';
 
-async function saveProductAt100({ client }: TestAccount) {
-  const { url } = await createDemoProduct({ title: 'Reading lamp', price: 100 });
-  return (await createItem({ client, body: { url } })).data;
-}
+const LAMP = { title: 'Reading lamp', price: 100 };
 
 async function dropPriceAndCheck(url: string, price: number): Promise<void> {
   await promisify(execFile)(
@@ -33,7 +27,7 @@ test('acceptance 06: a drop from 100 to 80 reaches the envelope and the chart', 
   account,
   openApp,
 }) => {
-  const item = await saveProductAt100(account);
+  const item = await saveDemoProduct(account, LAMP);
   await openApp();
   await expect(page.getByText('Reading lamp')).toBeVisible();
 
@@ -49,7 +43,7 @@ test('acceptance 06: a drop from 100 to 80 reaches the envelope and the chart', 
 });
 
 test('a drop to the target price is displayed as a push', async ({ page, account, openApp }) => {
-  const item = await saveProductAt100(account);
+  const item = await saveDemoProduct(account, LAMP);
   await updateAccount({ client: account.client, body: { pushToken: 'device' } });
   await Promise.all([waitForLiveConnection(page), openApp(`/items/${item.id}`)]);
   await page.getByRole('button', { name: /Target price/ }).click();

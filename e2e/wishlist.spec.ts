@@ -1,18 +1,9 @@
 import type { Page } from '@playwright/test';
-import { addGifts, createCollection, createEvent, createItem, listCollections } from '../src/api';
+import { addGifts, createCollection, createEvent, listCollections } from '../src/api';
 import type { TestAccount } from './support/accounts';
-import { createDemoProduct } from './support/demoStores';
 import { expect, test } from './support/fixtures';
-
-async function saveProduct(
-  { client }: TestAccount,
-  title: string,
-  price = 100,
-  collectionIds: string[] = [],
-) {
-  const { url } = await createDemoProduct({ title, price });
-  return (await createItem({ client, body: { url, collectionIds } })).data;
-}
+import { getButton } from './support/locators';
+import { saveDemoProduct } from './support/saving';
 
 async function createCollections({ client }: TestAccount, names: string[]): Promise<string[]> {
   const collectionIds = [];
@@ -24,10 +15,6 @@ async function createCollections({ client }: TestAccount, names: string[]): Prom
 
 function getCard(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title}, `) });
-}
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 test('acceptance 01: a new account sees the empty state and 0/20', async ({ page, openApp }) => {
@@ -43,10 +30,9 @@ test('acceptance 04: an item in two collections and an event counts once', async
   openApp,
 }) => {
   const { client } = account;
-  const item = await saveProduct(
+  const item = await saveDemoProduct(
     account,
-    'Lamp',
-    100,
+    { title: 'Lamp' },
     await createCollections(account, ['Home', 'Gifts']),
   );
   const { data: event } = await createEvent({
@@ -59,7 +45,7 @@ test('acceptance 04: an item in two collections and an event counts once', async
 
   await expect(getCard(page, 'Lamp')).toHaveCount(1);
   await expect(page.getByText('1/20')).toBeVisible();
-  await pressButton(page, 'Collections');
+  await getButton(page, 'Collections').click();
   await expect(page.getByRole('button', { name: /^(Home|Gifts) 1 item$/ })).toHaveCount(2);
 });
 
@@ -68,27 +54,27 @@ test('acceptance 05: a bought item moves to Bought, and Restore returns it', asy
   account,
   openApp,
 }) => {
-  await saveProduct(account, 'Lamp');
+  await saveDemoProduct(account, { title: 'Lamp' });
   await openApp();
 
   await getCard(page, 'Lamp').click();
-  await pressButton(page, 'Mark bought');
+  await getButton(page, 'Mark bought').click();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Paste a link' })).toBeVisible();
 
-  await pressButton(page, 'Collections');
-  await pressButton(page, 'Bought');
-  await pressButton(page, 'Restore Lamp');
+  await getButton(page, 'Collections').click();
+  await getButton(page, 'Bought').click();
+  await getButton(page, 'Restore Lamp').click();
   await expect(page.getByText('Nothing bought yet')).toBeVisible();
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await expect(getCard(page, 'Lamp')).toBeVisible();
 });
 
 test('search ignores case and diacritics', async ({ page, account, openApp }) => {
-  await saveProduct(account, 'Żółta lampa');
-  await saveProduct(account, 'Tent');
+  await saveDemoProduct(account, { title: 'Żółta lampa' });
+  await saveDemoProduct(account, { title: 'Tent' });
   await openApp();
   await expect(getCard(page, 'Tent')).toBeVisible();
 
@@ -99,13 +85,13 @@ test('search ignores case and diacritics', async ({ page, account, openApp }) =>
 });
 
 test('Lowest price puts the cheapest item first', async ({ page, account, openApp }) => {
-  await saveProduct(account, 'Mug', 20);
-  await saveProduct(account, 'Sofa', 3000);
+  await saveDemoProduct(account, { title: 'Mug', price: 20 });
+  await saveDemoProduct(account, { title: 'Sofa', price: 3000 });
   await openApp();
   const getLeftEdge = async (title: string) => (await getCard(page, title).boundingBox())?.x;
   const firstColumnEdge = await getLeftEdge('Sofa');
 
-  await pressButton(page, 'Sort by');
+  await getButton(page, 'Sort by').click();
   await page.getByRole('radio', { name: 'Lowest price' }).click();
 
   await expect.poll(() => getLeftEdge('Mug')).toBe(firstColumnEdge);
@@ -136,19 +122,19 @@ test('deleting the selected collection keeps its items on Wishlist', async ({
   account,
   openApp,
 }) => {
-  await saveProduct(account, 'Lamp', 100, await createCollections(account, ['Home']));
+  await saveDemoProduct(account, { title: 'Lamp' }, await createCollections(account, ['Home']));
   await openApp();
   await page.getByRole('radio', { name: 'Home' }).click();
 
-  await pressButton(page, 'Collections');
-  await pressButton(page, 'Actions for Home');
-  await pressButton(page, 'Delete');
+  await getButton(page, 'Collections').click();
+  await getButton(page, 'Actions for Home').click();
+  await getButton(page, 'Delete').click();
   await page
     .getByRole('dialog', { name: 'Delete “Home”?' })
     .getByRole('button', { name: 'Delete' })
     .click();
   await expect(page.getByText('Group your wishes')).toBeVisible();
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   await expect(getCard(page, 'Lamp')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { setAppState } from '../test/appState';
 import { buildAccount } from '../test/factories';
 import { buildItem } from '../test/itemFactories';

@@ -4,7 +4,6 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-
 import { SessionContext } from './libs/hooks/useSession';
 import { PendingShareProvider } from './libs/hooks/useSharedLinks';
 import { useTheme } from './libs/theme';

@@ -1,5 +1,4 @@
 import { TextInput } from 'react-native';
-
 import { createRecordingPushGateway } from '../dev/services/pushGateway';
 import { createFakeShareReceiver } from '../dev/services/shareReceiver';
 import { unencryptedTokenStorage } from '../dev/services/tokenStorage';

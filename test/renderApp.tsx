@@ -3,7 +3,6 @@ import { render, userEvent, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-
 import { App } from '../src/App';
 import type { PlatformServices } from '../src/services/platform';
 import type { StoredSession } from '../src/services/session.service';

@@ -1,9 +1,7 @@
 import timers from 'node:timers';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-
 import { clearPersistedQueries } from '../src/services/queryCache.service';
 import { resetAppState } from './appState';
 import { FakeWebSocket } from './fakeWebSocket';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-
 import { IconButton, Sheet, Text, Touchable } from '../../src/components';
 import { createStyles, radii, sizes } from '../../src/libs/theme';
 import type { DatePickerProps } from '../../src/services/platform';

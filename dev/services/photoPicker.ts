@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import { libraryPhotoPicker } from '../../src/services/phone/photoPicker.service';
 import type { PhotoPicker, PickedPhoto } from '../../src/services/platform';
 

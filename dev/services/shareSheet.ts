@@ -1,5 +1,4 @@
 import { Platform, Share } from 'react-native';
-
 import type { SharedFile, ShareSheet } from '../../src/services/platform';
 
 function downloadFile({ name, mimeType, text }: SharedFile): void {

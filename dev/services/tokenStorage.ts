@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { TokenStorage } from '../../src/services/platform';
 import { REFRESH_TOKEN_KEY } from '../constants';
 

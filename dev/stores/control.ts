@@ -2,9 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
-
 import { z } from 'zod';
-
 import { getPhotoUrl, getProductUrl, getShortUrl, getStoreDomain, getStoreUrl } from './addresses';
 import { findCatalog } from './catalogs';
 import { STORES } from './data/stores';

@@ -1,6 +1,5 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { PORT } from './addresses';
 import { POLISH_PRODUCTS } from './data/polishProducts';
 import { STORES } from './data/stores';

@@ -1,8 +1,6 @@
 /** Serves the fictional stores on loopback, each at `<store>.localhost`. */
 import { createServer, type IncomingMessage } from 'node:http';
-
 import { z } from 'zod';
-
 import { getProductUrl, getStoreDomain, PORT, SHORT_LINK_HOST } from './addresses';
 import { serveControlApi } from './control';
 import { STORES } from './data/stores';

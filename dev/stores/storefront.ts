@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { findCatalog } from './catalogs';
 import { findProductById, findProductBySlug, listProducts } from './inventory';
 import { markup } from './markup';

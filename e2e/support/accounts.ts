@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
-
 import { DEMO_PASSWORD, REFRESH_TOKEN_KEY } from '../../dev/constants';
 import { createAccount, createSession, type Locale, type SessionTokens } from '../../src/api';
 import { createClient, type Client } from '../../src/api/client';

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-
 import type { FakeBilling } from '../../test/fakeBilling';
 
 /** Decides how the app store answers from now on. Call it after the app has loaded. */

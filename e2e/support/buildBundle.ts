@@ -1,5 +1,4 @@
 import { request } from '@playwright/test';
-
 import { APP_URL } from './environment';
 
 /** Metro builds on the first request, which can take longer than a test's timeout. */

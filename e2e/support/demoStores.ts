@@ -1,5 +1,4 @@
 import axios from 'axios';
-
 import type { ProductCreation, ProductDescription } from '../../dev/stores/control';
 import { DEMO_STORES_PORT } from './environment';
 
@@ -11,13 +10,6 @@ const controlApi = axios.create({
 /** Adds a product that only the calling test knows, so that the test may change its price. */
 export async function createDemoProduct(fields: ProductCreation = {}): Promise<ProductDescription> {
   return (await controlApi.post<ProductDescription>('/products', fields)).data;
-}
-
-export async function updateDemoProduct(
-  { slug }: ProductDescription,
-  changes: Pick<ProductCreation, 'price' | 'priorPrice' | 'lowest30' | 'inStock'>,
-): Promise<void> {
-  await controlApi.patch(`/products/${slug}`, changes);
 }
 
 export async function listDemoProducts(): Promise<ProductDescription[]> {

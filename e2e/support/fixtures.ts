@@ -1,5 +1,4 @@
 import { test as baseTest, expect } from '@playwright/test';
-
 import type { Locale } from '../../src/api';
 import { createTestAccount, storeSession, type TestAccount } from './accounts';
 import { collectPageProblems } from './pageProblems';

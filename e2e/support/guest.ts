@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
-
-import { DEMO_PASSWORD } from '../../dev/constants';
+import { DEMO_PASSWORD, MODERATOR_EMAIL } from '../../dev/constants';
 import {
   addGifts,
   createEvent,
@@ -16,8 +14,6 @@ import {
 } from '../../src/api';
 import type { TestAccount } from './accounts';
 import { API_URL } from './environment';
-
-const MODERATOR_EMAIL = 'moderator@example.com';
 
 export async function createPublishedEvent(
   { client }: TestAccount,

@@ -1,5 +1,4 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
-
 import type { EventDetail } from '../../src/api';
 import { createDemoProduct } from './demoStores';
 import { test as appTest } from './fixtures';

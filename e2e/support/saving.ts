@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-
-import { createItem } from '../../src/api';
+import type { ProductCreation } from '../../dev/stores/control';
+import { createItem, type ItemDetail } from '../../src/api';
 import type { TestAccount } from './accounts';
 import { createDemoProduct } from './demoStores';
 
@@ -12,6 +12,15 @@ export function buildSharePath(text: string): string {
 
 export function getSaveButton(page: Page) {
   return page.getByRole('button', { name: 'Save to wishlist' });
+}
+
+export async function saveDemoProduct(
+  { client }: TestAccount,
+  product: ProductCreation,
+  collectionIds: string[] = [],
+): Promise<ItemDetail> {
+  const { url } = await createDemoProduct(product);
+  return (await createItem({ client, body: { url, collectionIds } })).data;
 }
 
 /** Returns the product whose variants take up the plan. */

@@ -1,8 +1,6 @@
 import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
-
 import { resources } from '../../src/locales/resources';
 import { API_URL, REPOSITORY_DIRECTORY } from './environment';
 import { test as appTest } from './fixtures';

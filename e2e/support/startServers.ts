@@ -3,7 +3,6 @@
  * them, until it is interrupted. Playwright reuses a running server and starts only the others.
  */
 import concurrently from 'concurrently';
-
 import { SERVERS } from './servers';
 
 const names = process.argv.slice(2);

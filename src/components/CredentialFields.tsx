@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { FormTextField } from './FormTextField';
 import { IconButton } from './IconButton';
 

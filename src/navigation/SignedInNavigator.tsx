@@ -1,5 +1,4 @@
 import { useIsRestoring } from '@tanstack/react-query';
-
 import { useAccountLanguage } from '../libs/hooks/useAccountLanguage';
 import { AddItemScreen } from '../screens/AddItem/AddItemScreen';
 import { BoughtScreen } from '../screens/Bought/BoughtScreen';

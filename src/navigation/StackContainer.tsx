@@ -8,7 +8,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren } from 'react';
 import BootSplash from 'react-native-bootsplash';
-
 import { useTheme, type Theme } from '../libs/theme';
 import type { StackParamList } from './routes';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Avatar, Header, IconButton, Touchable } from '../components';
 import { useUnreadAlertCount } from '../libs/hooks/useAlerts';
 import { useSessionState } from '../libs/hooks/useSession';

@@ -5,7 +5,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { Icon } from '../components';
 import { useOfflinePrefetch } from '../libs/hooks/useOfflinePrefetch';
 import { usePurchaseSync } from '../libs/hooks/usePurchaseSync';

@@ -1,5 +1,4 @@
 import type { LinkingOptions } from '@react-navigation/native';
-
 import type { StackParamList } from './routes';
 
 const prefixes = ['wishfall://'];

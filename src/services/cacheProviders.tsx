@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-
 import {
   clearPersistedCaches,
   createPersistOptions,

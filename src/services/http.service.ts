@@ -1,5 +1,4 @@
 import axios, { isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
-
 import { client } from '../api/client.gen';
 import { convertToApiError } from './apiError';
 import type { SessionService } from './session.service';

@@ -41,14 +41,14 @@ afterEach(() => {
   jest.mocked(Math.random).mockRestore();
 });
 
-it('sends the token in the first message and not in the URL', () => {
+test('sends the token in the first message and not in the URL', () => {
   openConnection();
 
   expect(FakeWebSocket.getLatest().url).toBe('wss://api.test/live');
   expect(getFirstMessages()).toEqual(['{"accessToken":"token-1"}']);
 });
 
-it('doubles the reconnect delay up to a limit', async () => {
+test('doubles the reconnect delay up to a limit', async () => {
   openConnection();
   const delays = [];
 
@@ -59,7 +59,7 @@ it('doubles the reconnect delay up to a limit', async () => {
   expect(delays).toEqual([1000, 2000, 4000, 8000, 16_000, MAX_DELAY_MS, MAX_DELAY_MS]);
 });
 
-it('resets the delay after a successful connection', async () => {
+test('resets the delay after a successful connection', async () => {
   openConnection();
   await measureReconnectDelay();
   FakeWebSocket.getLatest().receive({ type: 'ready' });
@@ -67,7 +67,7 @@ it('resets the delay after a successful connection', async () => {
   expect(await measureReconnectDelay()).toBe(1000);
 });
 
-it('reconnects with a renewed token after the server rejects it', async () => {
+test('reconnects with a renewed token after the server rejects it', async () => {
   openConnection();
 
   closeFromServer(4401);
@@ -76,7 +76,7 @@ it('reconnects with a renewed token after the server rejects it', async () => {
   expect(getFirstMessages()).toEqual(['{"accessToken":"token-2"}']);
 });
 
-it('reconnects after a renewal that failed', async () => {
+test('reconnects after a renewal that failed', async () => {
   const { session } = openConnection();
   session.renewAccessToken.mockRejectedValueOnce(new Error('Network Error'));
 
@@ -86,7 +86,7 @@ it('reconnects after a renewal that failed', async () => {
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
 
-it('does not reconnect after it is closed', async () => {
+test('does not reconnect after it is closed', async () => {
   const { connection } = openConnection();
 
   closeFromServer(4401);

@@ -7,7 +7,6 @@ import {
   type PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { Image } from 'expo-image';
-
 import { version } from '../../package.json';
 import { hasErrorCode } from './apiError';
 import { QUERY_CACHE_KEY } from './storageKeys';

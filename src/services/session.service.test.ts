@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-
 import { unencryptedTokenStorage as tokenStorage } from '../../dev/services/tokenStorage';
 import { InMemoryServer } from '../../test/server';
 import { countUsage, getAccount } from '../api';

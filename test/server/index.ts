@@ -1,5 +1,4 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-
 import { HttpError, type HttpMethod, type Route } from './route';
 import { createServerState, routes } from './state';
 

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { getPhotoUrl, getProductUrl } from '../addresses';
 import { Markup, markup } from '../markup';
 import type { Product, Store } from '../types';

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { useCollections } from '../../libs/hooks/useCollections';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { spacing } from '../../libs/theme';
@@ -15,7 +14,7 @@ import type { ItemFormControl } from './itemFormSchema';
 export function CollectionsField({ control }: { control: ItemFormControl }) {
   const { t } = useTranslation(['addItem', 'common']);
   const isOffline = useIsOffline();
-  const collections = useCollections();
+  const collectionsQuery = useCollections();
   const [isCreating, setIsCreating] = useState(false);
   const { field } = useController({ control, name: 'collectionIds' });
   const selectedIds = field.value;
@@ -28,7 +27,7 @@ export function CollectionsField({ control }: { control: ItemFormControl }) {
         {t('fields.collections')}
       </Text>
       <View style={styles.chips}>
-        {collections.data?.map(({ id, name }) => (
+        {collectionsQuery.data?.map(({ id, name }) => (
           <Chip
             key={id}
             label={name}
@@ -37,11 +36,11 @@ export function CollectionsField({ control }: { control: ItemFormControl }) {
             onPress={() => toggleCollection(id)}
           />
         ))}
-        {collections.isLoadingError && (
+        {collectionsQuery.isLoadingError && (
           <Chip
             label={t('common:actions.retry')}
             icon="refresh"
-            onPress={() => collections.refetch()}
+            onPress={() => collectionsQuery.refetch()}
           />
         )}
         <Chip

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { Icon } from '../Icon';
 import { OptionSheet } from '../OptionSheet';
@@ -10,11 +9,11 @@ import { Touchable } from '../Touchable';
 
 const CURRENCIES = ['PLN', 'UAH', 'EUR', 'USD', 'GBP', 'CHF', 'CZK', 'SEK', 'NOK', 'DKK'] as const;
 
-interface CurrencySelectProps {
+type CurrencySelectProps = {
   value: string | null;
-  onChange(currency: string): void;
+  onChange: (currency: string) => void;
   isInvalid: boolean;
-}
+};
 
 export function CurrencySelect({ value, onChange, isInvalid }: CurrencySelectProps) {
   const { t } = useTranslation('addItem');

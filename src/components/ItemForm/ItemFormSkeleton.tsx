@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { radii, sizes, spacing } from '../../libs/theme';
 import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { PHOTO_ASPECT_RATIO } from './PhotoField';

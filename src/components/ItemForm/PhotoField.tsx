@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../../libs/theme';
 import { usePlatform, type PickedPhoto } from '../../services/platform';
 import { Badge } from '../Badge';
@@ -13,12 +12,12 @@ import type { ItemFormControl } from './itemFormSchema';
 
 export const PHOTO_ASPECT_RATIO = 4 / 3;
 
-interface PhotoFieldProps {
+type PhotoFieldProps = {
   control: ItemFormControl;
   /** Shown until the user picks another photo. */
   photo: PhotoSource | null;
   storeName: string;
-}
+};
 
 /** The picker reports no size. A size of zero makes `Photo` show the image whole. */
 function convertToPhotoSource({ uri }: PickedPhoto): PhotoSource {
@@ -32,13 +31,13 @@ export function PhotoField({ control, photo, storeName }: PhotoFieldProps) {
   const { field } = useController({ control, name: 'pickedPhoto' });
   const shownPhoto = field.value ? convertToPhotoSource(field.value) : photo;
 
-  async function pickPhoto() {
+  const pickPhoto = async () => {
     try {
       field.onChange((await photoPicker.pickPhoto()) ?? field.value);
     } catch {
       showToast({ message: t('photo.pickFailed'), tone: 'danger' });
     }
-  }
+  };
 
   if (!shownPhoto) {
     return (

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../../libs/theme';
 import { FieldMessage } from '../FieldMessage';
 import { FormTextField } from '../FormTextField';
@@ -10,7 +9,7 @@ import { Text } from '../Text';
 import { CurrencySelect } from './CurrencySelect';
 import type { ItemFormControl } from './itemFormSchema';
 
-interface PriceFieldProps {
+type PriceFieldProps = {
   control: ItemFormControl;
   name: 'price' | 'targetPrice';
   label: string;
@@ -18,7 +17,7 @@ interface PriceFieldProps {
   fixedCurrency?: string | null;
   /** A `FieldMessage` below the field. */
   children?: ReactNode;
-}
+};
 
 export function PriceField({ control, name, label, fixedCurrency, children }: PriceFieldProps) {
   const { t } = useTranslation('addItem');

@@ -1,6 +1,5 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { FormTextField } from '../FormTextField';
 import { MAX_TITLE_LENGTH, type ItemFormControl } from './itemFormSchema';
 

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-
 import type { usePriceSchemas } from '../../libs/hooks/usePriceSchemas';
 import type { PickedPhoto } from '../../services/platform';
 

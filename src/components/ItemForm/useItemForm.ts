@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { type ItemPrices, usePriceSchemas } from '../../libs/hooks/usePriceSchemas';
 import { createItemFormSchema, type ItemFormInput } from './itemFormSchema';

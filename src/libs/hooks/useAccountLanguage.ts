@@ -1,5 +1,4 @@
 import { useLayoutEffect } from 'react';
-
 import { getDeviceLanguage, i18n } from '../../locales';
 import { useAccount } from './useAccount';
 

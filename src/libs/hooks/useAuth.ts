@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-
 import { requestPasswordReset, type Credentials } from '../../api';
 import { useLanguage } from '../../locales';
 import { useSession } from './useSession';

@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-
 import { submitPurchase } from '../../api';
 import { usePlatform, type Purchase } from '../../services/platform';
 import { accountQuery } from './useAccount';
@@ -29,7 +28,7 @@ export function useBillingProducts() {
 }
 
 /** Returns a function that has the server verify a purchase, and resolves to true for Pro. */
-export function useSubmitPurchase(): (purchase: Purchase) => Promise<boolean> {
+export function useVerifyPurchase(): (purchase: Purchase) => Promise<boolean> {
   const { billing } = usePlatform();
   const queryClient = useQueryClient();
 
@@ -50,18 +49,18 @@ export function useSubmitPurchase(): (purchase: Purchase) => Promise<boolean> {
 /** One mutation for buying and restoring, so that the latest attempt decides what is shown. */
 export function useCheckout() {
   const { billing } = usePlatform();
-  const submit = useSubmitPurchase();
+  const verifyPurchase = useVerifyPurchase();
 
-  async function purchasePlan(productId: string, accountId: string): Promise<CheckoutOutcome> {
+  const purchasePlan = async (productId: string, accountId: string): Promise<CheckoutOutcome> => {
     const outcome = await billing.purchase(productId, accountId);
     if (outcome.status !== 'purchased') {
       return outcome.status;
     }
-    return (await submit(outcome.purchase)) ? 'pro' : 'inactive';
-  }
+    return (await verifyPurchase(outcome.purchase)) ? 'pro' : 'inactive';
+  };
 
-  async function restorePurchases(): Promise<CheckoutOutcome> {
-    const results = await Promise.allSettled((await billing.restore()).map(submit));
+  const restorePurchases = async (): Promise<CheckoutOutcome> => {
+    const results = await Promise.allSettled((await billing.restore()).map(verifyPurchase));
     if (results.some(result => result.status === 'fulfilled' && result.value)) {
       return 'pro';
     }
@@ -70,7 +69,7 @@ export function useCheckout() {
       throw failure.reason;
     }
     return 'nothingToRestore';
-  }
+  };
 
   return useMutation({
     mutationFn: (request: CheckoutRequest) =>

@@ -8,7 +8,6 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
-
 import { listDeals, listPicks, saveDeal, type DealCard } from '../../api';
 import { hasErrorCode } from '../../services/apiError';
 import { createPagedQuery, updateCachedRows } from './pagedQuery';

@@ -1,7 +1,6 @@
 import type { FlatNamespace } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ApiError } from '../../services/apiError';
 
 /** Translates an error's code from `errors.<code>` of `namespace`, or else of `common`. */

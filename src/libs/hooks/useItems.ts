@@ -7,7 +7,6 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
-
 import { HttpStatusCode } from 'axios';
 import {
   createItem,
@@ -34,12 +33,12 @@ const LIST_KEY = ['items', 'list'];
 // A photo takes longer to send on a mobile connection than the default timeout allows.
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-interface ItemFilter {
+type ItemFilter = {
   status?: ItemStatus;
   collectionId?: string;
   search?: string;
   sort?: ItemSort;
-}
+};
 
 export function createItemsQuery(filter: ItemFilter = {}) {
   const { status = 'active', sort = 'newest', collectionId } = filter;

@@ -12,7 +12,7 @@ async function renderConnectedApp(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
-it.each(['prices_changed', 'ready'])('updates the envelope after a %s message', async type => {
+test.each(['prices_changed', 'ready'])('updates the envelope after a %s message', async type => {
   const { server } = await renderConnectedApp({ path: 'events' });
   await waitFor(() => expect(server.getRequests('GET', '/alerts/unread-count')).toHaveLength(1));
   server.state.alerts = [buildAlert()];
@@ -24,7 +24,7 @@ it.each(['prices_changed', 'ready'])('updates the envelope after a %s message', 
   });
 });
 
-it('displays a push through the gateway', async () => {
+test('displays a push through the gateway', async () => {
   const { services } = await renderConnectedApp();
   const alert = { id: 'alert-1', itemId: 'item-1', title: 'Price drop', body: 'Desk lamp' };
 
@@ -33,7 +33,7 @@ it('displays a push through the gateway', async () => {
   expect(services.pushGateway.sentAlerts).toEqual([{ userId: 'account-1', alert }]);
 });
 
-it('opens the item of a tapped notification', async () => {
+test('opens the item of a tapped notification', async () => {
   const { server, services } = await renderConnectedApp({ path: 'events' });
   const item = buildItem({ title: 'Road bike' });
   server.state.items = [item];
@@ -43,7 +43,7 @@ it('opens the item of a tapped notification', async () => {
   expect(await screen.findByRole('heading', { name: 'Road bike' })).toBeVisible();
 });
 
-it('closes the socket while offline and opens another afterwards', async () => {
+test('closes the socket while offline and opens another afterwards', async () => {
   await renderConnectedApp();
 
   await setOffline(true);
@@ -52,13 +52,13 @@ it('closes the socket while offline and opens another afterwards', async () => {
   expect(FakeWebSocket.instances.map(socket => socket.isClosed)).toEqual([true, false]);
 });
 
-it('does not ask for the notification permission at launch', async () => {
+test('does not ask for the notification permission at launch', async () => {
   const { services } = await renderConnectedApp();
 
   expect(services.pushGateway.permission).toBe('undetermined');
 });
 
-it('stores the push token at launch when the permission is already granted', async () => {
+test('stores the push token at launch when the permission is already granted', async () => {
   const services = createFakeServices();
   services.pushGateway.permission = 'granted';
 

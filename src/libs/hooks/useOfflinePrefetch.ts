@@ -1,6 +1,5 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-
 import { alertsQuery } from './useAlerts';
 import { collectionsQuery } from './useCollections';
 import { dealFeedQuery, picksQuery } from './useDeals';

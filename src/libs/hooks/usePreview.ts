@@ -1,5 +1,4 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-
 import { createPreview } from '../../api';
 
 /** Reads the link in `text` once. Each read reaches the store and counts against a rate limit. */

@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-
 import { createFakeServices } from '../../../test/fakeServices';
 import { setOffline } from '../../../test/network';
 import { renderApp } from '../../../test/renderApp';

@@ -1,8 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-
 import { usePlatform } from '../../services/platform';
-import { useSubmitPurchase } from './useBilling';
+import { useVerifyPurchase } from './useBilling';
 import { useIsOffline } from './useIsOffline';
 
 /** A purchase that fails here stays unfinished, so the next attempt submits it again. */
@@ -14,25 +13,25 @@ function ignoreFailure(): void {}
  */
 export function usePurchaseSync(): void {
   const { billing } = usePlatform();
-  const submit = useSubmitPurchase();
+  const verifyPurchase = useVerifyPurchase();
   const isOffline = useIsOffline();
 
   useEffect(() => {
     if (isOffline) {
       return;
     }
-    function resubmitUnfinishedPurchases(): void {
+    const resubmitUnfinishedPurchases = (): void => {
       billing
         .getUnfinishedPurchases()
-        .then(purchases => Promise.all(purchases.map(submit)))
+        .then(purchases => Promise.all(purchases.map(verifyPurchase)))
         .catch(ignoreFailure);
-    }
+    };
 
     const subscriptions = [
-      billing.subscribeToPurchases(purchase => submit(purchase).catch(ignoreFailure)),
+      billing.subscribeToPurchases(purchase => verifyPurchase(purchase).catch(ignoreFailure)),
       focusManager.subscribe(isFocused => isFocused && resubmitUnfinishedPurchases()),
     ];
     resubmitUnfinishedPurchases();
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [billing, submit, isOffline]);
+  }, [billing, verifyPurchase, isOffline]);
 }

@@ -1,5 +1,4 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
-
 import type { SessionService, SessionState } from '../../services/session.service';
 
 export const SessionContext = createContext<SessionService | null>(null);

@@ -5,13 +5,12 @@ import {
   usePreventRemoveContext,
 } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
-
 import { usePlatform } from '../../services/platform';
 
-interface PendingShare {
+type PendingShare = {
   text: string;
-  dismiss(): void;
-}
+  dismiss: () => void;
+};
 
 const PendingShareContext = createContext<PendingShare | null>(null);
 

@@ -1,5 +1,4 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-
 import { listStores, updateStoreFollow, type DealStore } from '../../api';
 import { updateCachedDeals } from './useDeals';
 

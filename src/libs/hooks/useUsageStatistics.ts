@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
-
 import { countUsage, type UsageCounter } from '../../api';
 import { accountQuery } from './useAccount';
 
@@ -22,18 +21,18 @@ export function useCountUsage(): (counter: UsageCounter) => void {
 
 /** Counts the launch and each return from the background. */
 export function useAppOpenCounter(): void {
-  const count = useCountUsage();
+  const incrementCounter = useCountUsage();
 
   useEffect(() => {
     let isInBackground = false;
-    count('app_opened');
+    incrementCounter('app_opened');
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active' && isInBackground) {
-        count('app_opened');
+        incrementCounter('app_opened');
       }
       // iOS is also `inactive` under a system dialog, which does not close the app.
       isInBackground = state === 'inactive' ? isInBackground : state === 'background';
     });
     return () => subscription.remove();
-  }, [count]);
+  }, [incrementCounter]);
 }

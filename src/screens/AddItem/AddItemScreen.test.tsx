@@ -1,6 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import { buildAccount } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/interactions';
 import {

@@ -2,7 +2,6 @@ import { HttpStatusCode } from 'axios';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-
 import {
   Button,
   DiscardDialog,
@@ -38,7 +37,13 @@ export function AddItemScreen({ navigation, route }: ScreenProps<'AddItem'>) {
   );
 }
 
-function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: string): void }) {
+function AddItemForm({
+  text,
+  onTextChange,
+}: {
+  text: string;
+  onTextChange: (text: string) => void;
+}) {
   const { t } = useTranslation('addItem');
   const getErrorMessage = useErrorMessage('addItem');
   const isOffline = useIsOffline();
@@ -66,15 +71,15 @@ function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: 
     }
   }, [existingItemId]);
 
-  function readLink(newText: string) {
+  const readLink = (newText: string) => {
     Keyboard.dismiss();
     setEditedLink(null);
     if (newText.trim() !== submittedLink) {
       onTextChange(newText.trim());
     }
-  }
+  };
 
-  function saveItem(url: string) {
+  const saveItem = (url: string) => {
     return handleSubmit(values =>
       savePreview.mutate(
         { url, values },
@@ -84,7 +89,7 @@ function AddItemForm({ text, onTextChange }: { text: string; onTextChange(text: 
         },
       ),
     )();
-  }
+  };
 
   const retryPreview = () => previewQuery.refetch();
   const fields =

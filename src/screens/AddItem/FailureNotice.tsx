@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import type { FetchFailure } from '../../api';
 import { Notice } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
@@ -19,10 +18,10 @@ const EXPLANATIONS = {
   unsupported_content: 'notProduct',
 } as const satisfies Record<FetchFailure, string>;
 
-interface FailureNoticeProps {
+type FailureNoticeProps = {
   failure: FetchFailure;
-  onRetry(): void;
-}
+  onRetry: () => void;
+};
 
 export function FailureNotice({ failure, onRetry }: FailureNoticeProps) {
   const { t } = useTranslation(['addItem', 'common']);

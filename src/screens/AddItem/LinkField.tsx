@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-
 import { Icon, TextField } from '../../components';
 import { useTheme } from '../../libs/theme';
 
 const HOST_WITH_PATH = /\.[\w:-]+\/\S/;
 
-interface LinkFieldProps {
+type LinkFieldProps = {
   value: string;
   isReading: boolean;
   isRead: boolean;
   error?: string;
-  onChangeText(text: string): void;
+  onChangeText: (text: string) => void;
   /** Called for the return key and for pasted text. */
-  onSubmit(text: string): void;
-}
+  onSubmit: (text: string) => void;
+};
 
 /** A keystroke changes the length by one character; a pasted link changes it by more. */
 function isPastedLink(previousText: string, text: string): boolean {

@@ -1,15 +1,14 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState, useShowToast } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 
-export function PastePrompt({ onPaste }: { onPaste(text: string): void }) {
+export function PastePrompt({ onPaste }: { onPaste: (text: string) => void }) {
   const { t } = useTranslation('addItem');
   const isOffline = useIsOffline();
   const showToast = useShowToast();
 
-  async function pasteLink() {
+  const pasteLink = async () => {
     // The system can deny access to the clipboard, which leaves nothing to paste either.
     const text = await Clipboard.getString().catch(() => '');
     if (text.trim()) {
@@ -17,7 +16,7 @@ export function PastePrompt({ onPaste }: { onPaste(text: string): void }) {
     } else {
       showToast({ message: t('link.clipboardEmpty') });
     }
-  }
+  };
 
   return (
     <EmptyState

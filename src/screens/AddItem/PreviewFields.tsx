@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import type { ProductPreview } from '../../api';
 import {
   CollectionsField,
@@ -11,11 +10,11 @@ import {
 import { FailureNotice } from './FailureNotice';
 import { TrackingMessage } from './TrackingMessage';
 
-interface PreviewFieldsProps {
+type PreviewFieldsProps = {
   control: ItemFormControl;
   preview: ProductPreview;
-  onRetry(): void;
-}
+  onRetry: () => void;
+};
 
 export function PreviewFields({ control, preview, onRetry }: PreviewFieldsProps) {
   const { t } = useTranslation('addItem');

@@ -1,16 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import type { ProductPreview } from '../../api';
 import { FieldMessage } from '../../components';
 import type { ItemFormControl } from '../../components/ItemForm';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { parsePriceInput } from '../../libs/utils/prices';
 
-interface TrackingMessageProps {
+type TrackingMessageProps = {
   control: ItemFormControl;
   preview: ProductPreview;
-}
+};
 
 /** Says what will happen to the price, including what a typed price changes. */
 export function TrackingMessage({ control, preview }: TrackingMessageProps) {

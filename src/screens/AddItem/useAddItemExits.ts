@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { useShowToast } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 

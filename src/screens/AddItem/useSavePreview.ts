@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-
 import type { ItemCreate } from '../../api';
 import { useShowToast } from '../../components';
 import type { ItemFormOutput } from '../../components/ItemForm';
@@ -19,7 +18,7 @@ export function useSavePreview() {
   const requestPushPermission = useRequestPushPermission();
   const showToast = useShowToast();
 
-  async function saveWithinPlan(body: ItemCreate) {
+  const saveWithinPlan = async (body: ItemCreate) => {
     try {
       return await saveItem.mutateAsync(body);
     } catch (error) {
@@ -28,10 +27,10 @@ export function useSavePreview() {
       }
       throw error;
     }
-  }
+  };
 
   /** The item exists by now, so a failed upload is reported without failing the save. */
-  async function completeNewItem(itemId: string, photo: PickedPhoto | null) {
+  const completeNewItem = async (itemId: string, photo: PickedPhoto | null) => {
     try {
       if (photo) {
         await uploadPhoto.mutateAsync({ itemId, photo });
@@ -40,7 +39,7 @@ export function useSavePreview() {
     } catch {
       showToast({ message: t('photo.uploadFailed'), tone: 'danger' });
     }
-  }
+  };
 
   return useMutation({
     async mutationFn({ url, values }: { url: string; values: ItemFormOutput }) {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { buildCollection, buildItem } from '../../../test/itemFactories';
 import { setOffline } from '../../../test/network';
 import { renderApp } from '../../../test/renderApp';
@@ -15,10 +16,6 @@ async function renderCollections() {
   const app = await renderApp({ server, path: 'collections' });
   await screen.findByRole('button', { name: 'Actions for Home' });
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitName(name: string, submitLabel: string) {

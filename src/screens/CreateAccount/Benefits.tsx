@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Icon, Text } from '../../components';
 import { createStyles, radii, spacing } from '../../libs/theme';
 

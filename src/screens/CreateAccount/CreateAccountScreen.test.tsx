@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { findBestLanguageTag } from 'react-native-localize';
-
 import { renderApp } from '../../../test/renderApp';
 
 const openScreen = () => renderApp({ signIn: false, path: 'create-account' });

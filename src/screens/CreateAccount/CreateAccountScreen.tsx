@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import {
   Button,
   EmailField,
@@ -31,7 +30,7 @@ export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>) {
   });
 
   const canSubmit = !isOffline && !signUp.isPending;
-  const submit = handleSubmit(credentials => canSubmit && signUp.mutate(credentials));
+  const submitForm = handleSubmit(credentials => canSubmit && signUp.mutate(credentials));
 
   return (
     <Screen header={<Header />} scrollable contentStyle={styles.content}>
@@ -50,14 +49,14 @@ export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>) {
         name="password"
         autoComplete="new-password"
         hint={t('createAccount.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       {signUp.isError && <FieldMessage tone="danger" message={getErrorMessage(signUp.error)} />}
       <Button
         label={signUp.isError ? t('common:actions.retry') : t('createAccount.title')}
         pending={signUp.isPending}
         disabled={isOffline}
-        onPress={() => submit()}
+        onPress={() => submitForm()}
       />
       <Benefits />
     </Screen>

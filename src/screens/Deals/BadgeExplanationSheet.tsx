@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import type { DealCard } from '../../api';
 import { Button, Sheet, Text } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
@@ -16,7 +15,7 @@ export function BadgeExplanationSheet({ deal, onClosed }: BadgeExplanationSheetP
   const styles = useStyles();
   const { formatPrice } = useFormatters();
   const [isVisible, setIsVisible] = useState(true);
-  const close = () => setIsVisible(false);
+  const closeSheet = () => setIsVisible(false);
 
   const kind = getBadgeKind(deal);
   const lowest30 = deal.discount && formatPrice(deal.discount.lowest30, deal.currency);
@@ -26,7 +25,7 @@ export function BadgeExplanationSheet({ deal, onClosed }: BadgeExplanationSheetP
     <Sheet
       visible={isVisible}
       title={t(`explanation.${kind}.title`, values)}
-      onClose={close}
+      onClose={closeSheet}
       onClosed={onClosed}
     >
       <View style={styles.content}>
@@ -43,7 +42,7 @@ export function BadgeExplanationSheet({ deal, onClosed }: BadgeExplanationSheetP
           {lowest30 !== null && <PriceRow label={t('explanation.lowest30')} price={lowest30} />}
           <PriceRow label={t('explanation.price')} price={formatPrice(deal.price, deal.currency)} />
         </View>
-        <Button label={t('explanation.close')} onPress={close} />
+        <Button label={t('explanation.close')} onPress={closeSheet} />
       </View>
     </Sheet>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { DealCard } from '../../api';
 import { Badge, Touchable } from '../../components';
 import { sizes, spacing } from '../../libs/theme';

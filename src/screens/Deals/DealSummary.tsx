@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import type { DealCard } from '../../api';
 import { Price, Text } from '../../components';
 

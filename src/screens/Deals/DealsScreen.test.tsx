@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
 import { buildDeal, buildStore } from '../../../test/dealFactories';
+import { findButton } from '../../../test/interactions';
 import { buildItem } from '../../../test/itemFactories';
 import { setOffline } from '../../../test/network';
 import { renderApp } from '../../../test/renderApp';
@@ -21,10 +21,6 @@ function createServer(deal: Partial<DealCard> = {}, store: Partial<DealStore> = 
 
 function renderDeals(server: InMemoryServer) {
   return renderApp({ server, path: 'deals' });
-}
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
 }
 
 test('shows both prices and no percentage for a deal without a 30-day price', async () => {

@@ -3,7 +3,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import type { DealCard } from '../../api';
 import { Chip, PagedList, QueryView, Screen } from '../../components';
 import { useDealFeed, usePicks } from '../../libs/hooks/useDeals';
@@ -19,8 +18,8 @@ import { SectionHeader } from './SectionHeader';
 export function DealsScreen() {
   const { t } = useTranslation('deals');
   const navigation = useNavigation();
-  const feed = useDealFeed();
-  const picks = usePicks();
+  const feedQuery = useDealFeed();
+  const picksQuery = usePicks();
   const [explainedDeal, setExplainedDeal] = useState<DealCard | null>(null);
   const listRef = useRef<FlashListRef<DealCard>>(null);
   useScrollToTop(listRef);
@@ -28,7 +27,7 @@ export function DealsScreen() {
 
   const listHeader = (
     <>
-      <PicksSection picks={picks} onExplain={setExplainedDeal} />
+      <PicksSection query={picksQuery} onExplain={setExplainedDeal} />
       <SectionHeader title={t('feed.title')}>
         <Chip label={t('feed.stores')} icon="storefront-outline" onPress={openStores} />
       </SectionHeader>
@@ -37,15 +36,15 @@ export function DealsScreen() {
 
   return (
     <Screen header={<TabHeader title={t('title')} />}>
-      <QueryView query={feed} skeleton={<DealsSkeleton />}>
+      <QueryView query={feedQuery} skeleton={<DealsSkeleton />}>
         {deals =>
           deals.length === 0 ? (
-            <EmptyFeed isFetching={feed.isFetching} onOpenStores={openStores} />
+            <EmptyFeed isFetching={feedQuery.isFetching} onOpenStores={openStores} />
           ) : (
             <PagedList
- ref={listRef}
-              query={feed}
-              onRefresh={picks.refetch}
+              ref={listRef}
+              query={feedQuery}
+              onRefresh={picksQuery.refetch}
               data={deals}
               keyExtractor={deal => deal.id}
               renderItem={({ item }) => <FeedCard deal={item} onExplain={setExplainedDeal} />}

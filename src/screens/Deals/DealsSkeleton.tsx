@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Skeleton, SkeletonGroup } from '../../components';
 import { spacing } from '../../libs/theme';
 import { FEED_PHOTO_SIZE, PICK_PHOTO_SIZE } from './photoSizes';

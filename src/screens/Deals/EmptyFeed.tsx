@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-
 import type { DealStore } from '../../api';
 import { EmptyState, QueryView } from '../../components';
 import { useStores } from '../../libs/hooks/useStores';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Photo, Text } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { spacing } from '../../libs/theme';

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Photo } from '../../components';
 import { spacing } from '../../libs/theme';
 import { DealBadge, type DealBadgeProps } from './DealBadge';

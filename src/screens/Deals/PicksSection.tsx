@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-
 import type { DealCard } from '../../api';
 import { Button, SkeletonGroup, Text } from '../../components';
 import { spacing } from '../../libs/theme';
@@ -10,14 +9,14 @@ import { PickCard } from './PickCard';
 import { SectionHeader } from './SectionHeader';
 
 type PicksSectionProps = {
-  picks: UseQueryResult<DealCard[]>;
+  query: UseQueryResult<DealCard[]>;
   onExplain: (deal: DealCard) => void;
 };
 
-export function PicksSection({ picks, onExplain }: PicksSectionProps) {
+export function PicksSection({ query, onExplain }: PicksSectionProps) {
   const { t } = useTranslation('deals');
-  const total = picks.data?.length;
-  const isUnavailableOffline = total === undefined && picks.isPaused;
+  const total = query.data?.length;
+  const isUnavailableOffline = total === undefined && query.isPaused;
   if (total === 0 || isUnavailableOffline) {
     return null;
   }
@@ -30,28 +29,28 @@ export function PicksSection({ picks, onExplain }: PicksSectionProps) {
           </Text>
         )}
       </SectionHeader>
-      <PicksContent picks={picks} onExplain={onExplain} />
+      <PicksContent query={query} onExplain={onExplain} />
     </View>
   );
 }
 
-function PicksContent({ picks, onExplain }: PicksSectionProps) {
+function PicksContent({ query, onExplain }: PicksSectionProps) {
   const { t } = useTranslation(['deals', 'common']);
 
-  if (picks.data) {
+  if (query.data) {
     return (
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
-        {picks.data.map(deal => (
+        {query.data.map(deal => (
           <PickCard key={deal.id} deal={deal} onExplain={onExplain} />
         ))}
       </ScrollView>
     );
   }
-  if (picks.isError) {
+  if (query.isError) {
     return (
       <View style={[styles.row, styles.error]}>
         <Text role="alert" color="textSecondary" style={styles.errorMessage}>
@@ -61,7 +60,7 @@ function PicksContent({ picks, onExplain }: PicksSectionProps) {
           label={t('common:actions.retry')}
           variant="link"
           size="small"
-          onPress={() => picks.refetch()}
+          onPress={() => query.refetch()}
         />
       </View>
     );

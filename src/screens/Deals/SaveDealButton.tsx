@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-
 import type { DealCard } from '../../api';
 import { IconButton, useShowToast } from '../../components';
 import { useSaveDeal } from '../../libs/hooks/useDeals';
@@ -22,7 +21,7 @@ export function SaveDealButton({ deal, ...buttonProps }: SaveDealButtonProps) {
   const { t } = useTranslation('deals');
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const showError = useErrorToast('deals');
+  const showErrorToast = useErrorToast('deals');
   const openPaywall = usePaywall();
   const requestPushPermission = useRequestPushPermission();
   const isOffline = useIsOffline();
@@ -36,7 +35,7 @@ export function SaveDealButton({ deal, ...buttonProps }: SaveDealButtonProps) {
       requestPushPermission(savedDeal);
     } catch (error) {
       if (!hasErrorCode(error, 'item_limit_reached')) {
-        showError(error);
+        showErrorToast(error);
       } else if (await openPaywall()) {
         await handleSave();
       }

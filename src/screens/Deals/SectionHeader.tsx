@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Text } from '../../components';
 import { sizes, spacing } from '../../libs/theme';
 

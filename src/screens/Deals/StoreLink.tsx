@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, type ViewStyle } from 'react-native';
-
 import { Touchable } from '../../components';
 import { useOpenUrl } from '../../libs/hooks/useOpenUrl';
 import { useCountUsage } from '../../libs/hooks/useUsageStatistics';

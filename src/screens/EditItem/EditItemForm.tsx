@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import type { ItemDetail } from '../../api';
 import { Button, DiscardDialog, FieldMessage, Screen, useDiscardGuard } from '../../components';
 import {
@@ -49,7 +48,7 @@ export function EditItemForm({ item, header }: { item: ItemDetail; header: React
   });
   const discardGuard = useDiscardGuard(hasChanges);
 
-  const submit = handleSubmit(values =>
+  const submitForm = handleSubmit(values =>
     saveChanges.mutate(values, {
       onSuccess() {
         discardGuard.allowLeaving();
@@ -67,7 +66,7 @@ export function EditItemForm({ item, header }: { item: ItemDetail; header: React
         label={t('common:actions.save')}
         disabled={isOffline}
         pending={saveChanges.isPending}
-        onPress={() => submit()}
+        onPress={() => submitForm()}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { buildAccount } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/interactions';
 import { buildCollection, buildItem, buildPhoto } from '../../../test/itemFactories';

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { Header, QueryView, Screen } from '../../components';
 import { ItemFormSkeleton } from '../../components/ItemForm';
 import { useItem } from '../../libs/hooks/useItems';

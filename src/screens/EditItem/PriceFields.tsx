@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import type { ItemDetail } from '../../api';
 import { FieldMessage } from '../../components';
 import { PriceField, type ItemFormControl } from '../../components/ItemForm';

@@ -19,7 +19,7 @@ const ACTION_APPEARANCES: Record<EventAction, Pick<ButtonProps, 'icon' | 'varian
 export function EventActions({ event }: { event: EventDetail }) {
   const { t } = useTranslation('events');
   const showToast = useShowToast();
-  const showError = useErrorToast('events');
+  const showErrorToast = useErrorToast('events');
   const isOffline = useIsOffline();
   const transition = useEventAction(event.id);
   const { openDialog, closeDialog, dialogProps } = useConfirmation(transition, 'events');
@@ -29,7 +29,7 @@ export function EventActions({ event }: { event: EventDetail }) {
     transition.mutateAsync(action).then(() => {
       const onUndo = action === 'pause' ? () => applyAction('resume') : undefined;
       showToast({ message: t(`toasts.${action}`), onUndo });
-    }, showError);
+    }, showErrorToast);
 
   const openFinishDialog = () => {
     // The Undo of an earlier pause would fail on a finished event.

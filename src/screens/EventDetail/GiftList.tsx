@@ -14,7 +14,7 @@ import { GiftRow } from './GiftRow';
 /** The screen's scroll container, with `header` above the gifts. */
 export function GiftList({ event, header }: { event: EventDetail; header: ReactNode }) {
   const { t } = useTranslation('events');
-  const showError = useErrorToast('events');
+  const showErrorToast = useErrorToast('events');
   const isOffline = useIsOffline();
   const reorderGifts = useReorderGifts(event.id);
   const removeGift = useRemoveGift(event.id);
@@ -49,7 +49,7 @@ export function GiftList({ event, header }: { event: EventDetail; header: ReactN
         data={event.gifts}
         getRowName={gift => gift.title}
         renderRow={renderRow}
-        onReorder={gifts => reorderGifts.mutate(gifts, { onError: showError })}
+        onReorder={gifts => reorderGifts.mutate(gifts, { onError: showErrorToast })}
         disabled={isOffline}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

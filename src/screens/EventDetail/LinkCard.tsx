@@ -15,7 +15,7 @@ export function LinkCard({ event }: { event: EventDetail }) {
   const styles = useStyles();
   const { shareSheet } = usePlatform();
   const showToast = useShowToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { url, title } = event;
 
   const copyLink = () => {
@@ -41,7 +41,7 @@ export function LinkCard({ event }: { event: EventDetail }) {
           label={t('link.share')}
           icon="share-outline"
           size="small"
-          onPress={() => shareSheet.shareLink({ url, title }).catch(showError)}
+          onPress={() => shareSheet.shareLink({ url, title }).catch(showErrorToast)}
           style={styles.button}
         />
         <Button

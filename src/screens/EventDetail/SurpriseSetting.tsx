@@ -6,12 +6,12 @@ import { useSetSurprise } from '../../libs/hooks/useEvents';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 
 export function SurpriseSetting({ event }: { event: EventDetail }) {
-  const showError = useErrorToast('events');
+  const showErrorToast = useErrorToast('events');
   const isOffline = useIsOffline();
   const setSurprise = useSetSurprise(event.id);
   const { openDialog, closeDialog, dialogProps } = useConfirmation(setSurprise, 'events');
 
-  const enableSurprise = () => setSurprise.mutate(true, { onError: showError });
+  const enableSurprise = () => setSurprise.mutate(true, { onError: showErrorToast });
   const disableSurprise = () => setSurprise.mutate(false, { onSuccess: closeDialog });
 
   return (

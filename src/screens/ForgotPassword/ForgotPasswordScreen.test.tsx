@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { renderApp } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server';
 

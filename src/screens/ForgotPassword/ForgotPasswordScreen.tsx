@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import {
   Button,
   EmailField,
@@ -30,7 +29,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
   });
 
   const canSubmit = !isOffline && !requestReset.isPending;
-  const submit = handleSubmit(({ email }) => canSubmit && requestReset.mutate(email));
+  const submitForm = handleSubmit(({ email }) => canSubmit && requestReset.mutate(email));
 
   if (requestReset.isSuccess) {
     return (
@@ -56,7 +55,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
         control={control}
         name="email"
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       {requestReset.isError && (
         <FieldMessage tone="danger" message={getErrorMessage(requestReset.error)} />
@@ -65,7 +64,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
         label={requestReset.isError ? t('common:actions.retry') : t('forgotPassword.submit')}
         pending={requestReset.isPending}
         disabled={isOffline}
-        onPress={() => submit()}
+        onPress={() => submitForm()}
       />
     </Screen>
   );

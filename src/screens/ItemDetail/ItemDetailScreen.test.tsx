@@ -1,29 +1,24 @@
-import { screen, type userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { pressButton } from '../../../test/interactions';
 import { buildCollection } from '../../../test/itemFactories';
 import { setOffline } from '../../../test/network';
 import { renderApp } from '../../../test/renderApp';
 import { renderItemDetail } from '../../../test/renderItemDetail';
 
-type User = ReturnType<typeof userEvent.setup>;
-
-async function pressButton(user: User, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function openDeletionDialog(user: User): Promise<void> {
-  await pressButton(user, 'More actions');
-  await pressButton(user, 'Delete');
+async function openDeletionDialog(): Promise<void> {
+  await pressButton('More actions');
+  await pressButton('Delete');
   await screen.findByText('Delete this item?');
 }
 
-async function submitTargetPrice(user: User, text: string): Promise<void> {
-  await pressButton(user, /Target price/);
-  await user.type(await screen.findByPlaceholderText('Target price'), text, { skipBlur: true });
-  await pressButton(user, 'Save');
+async function submitTargetPrice(text: string): Promise<void> {
+  await pressButton(/Target price/);
+  fireEvent.changeText(await screen.findByPlaceholderText('Target price'), text);
+  await pressButton('Save');
 }
 
-it('shows the stock, the drop, the collections and the events', async () => {
+test('shows the stock, the drop, the collections and the events', async () => {
   await renderItemDetail({
     price: '80.00',
     dropAmount: '20.00',
@@ -37,22 +32,22 @@ it('shows the stock, the drop, the collections and the events', async () => {
   expect(screen.getByRole('button', { name: 'Birthday' })).toBeVisible();
 });
 
-it('says so when the item no longer exists', async () => {
+test('says so when the item no longer exists', async () => {
   await renderApp({ path: 'items/deleted' });
 
   expect(await screen.findByText('This item is gone')).toBeVisible();
 });
 
-it('opens the product page in the store', async () => {
+test('opens the product page in the store', async () => {
   jest.mocked(Linking.openURL).mockResolvedValue(undefined);
-  const { user, item } = await renderItemDetail();
+  const { item } = await renderItemDetail();
 
-  await pressButton(user, 'Open in store');
+  await pressButton('Open in store');
 
   expect(Linking.openURL).toHaveBeenCalledWith(item.url);
 });
 
-it('disables every write while offline', async () => {
+test('disables every write while offline', async () => {
   await renderItemDetail();
 
   await setOffline(true);
@@ -63,85 +58,85 @@ it('disables every write while offline', async () => {
 });
 
 describe('bought status', () => {
-  it('undoes Mark bought after the screen has closed', async () => {
-    const { server, user } = await renderItemDetail();
-    await pressButton(user, 'Mark bought');
+  test('undoes Mark bought after the screen has closed', async () => {
+    const { server } = await renderItemDetail();
+    await pressButton('Mark bought');
     await waitFor(() => expect(screen.queryByText('Open in store')).toBeNull());
     expect(server.state.items[0]?.status).toBe('bought');
 
-    await pressButton(user, 'Undo');
+    await pressButton('Undo');
 
     await waitFor(() => expect(server.state.items[0]?.status).toBe('active'));
   });
 
-  it('restores a bought item', async () => {
-    const { user } = await renderItemDetail({ status: 'bought' });
+  test('restores a bought item', async () => {
+    await renderItemDetail({ status: 'bought' });
 
-    await pressButton(user, 'Restore');
+    await pressButton('Restore');
 
     expect(await screen.findByRole('button', { name: 'Mark bought' })).toBeVisible();
   });
 });
 
 describe('deletion', () => {
-  it('names the affected events', async () => {
+  test('names the affected events', async () => {
     const events = ['Birthday', 'Wedding'].map(title => ({ id: title, title }));
-    const { user } = await renderItemDetail({ events });
+    await renderItemDetail({ events });
 
-    await openDeletionDialog(user);
+    await openDeletionDialog();
 
     expect(
       screen.getByText(/It will also be removed from: “Birthday”, “Wedding”\.$/),
     ).toBeOnTheScreen();
   });
 
-  it('deletes the item after confirmation', async () => {
-    const { server, user } = await renderItemDetail();
-    await openDeletionDialog(user);
+  test('deletes the item after confirmation', async () => {
+    const { server } = await renderItemDetail();
+    await openDeletionDialog();
 
-    await pressButton(user, 'Delete');
+    await pressButton('Delete');
 
     expect(await screen.findByText('Item deleted')).toBeVisible();
     expect(server.state.items).toEqual([]);
   });
 
-  it('shows a failure in the dialog', async () => {
-    const { server, user } = await renderItemDetail();
+  test('shows a failure in the dialog', async () => {
+    const { server } = await renderItemDetail();
     server.fail('DELETE', '/items/{item_id}', 'timeout');
-    await openDeletionDialog(user);
+    await openDeletionDialog();
 
-    await pressButton(user, 'Delete');
+    await pressButton('Delete');
 
     expect(await screen.findByText(/This is taking too long/)).toBeOnTheScreen();
   });
 });
 
 describe('target price', () => {
-  it('accepts a decimal comma', async () => {
-    const { user } = await renderItemDetail();
+  test('accepts a decimal comma', async () => {
+    await renderItemDetail();
 
-    await submitTargetPrice(user, '85,5');
+    await submitTargetPrice('85,5');
 
     expect(await screen.findByText('14.50 zł to go')).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['0', 'Enter an amount above zero, like 49.99.'],
     ['abc', 'Enter an amount above zero, like 49.99.'],
     ['100', 'Enter a price below the current 100 zł.'],
   ])('rejects %s', async (text, message) => {
-    const { user } = await renderItemDetail();
+    await renderItemDetail();
 
-    await submitTargetPrice(user, text);
+    await submitTargetPrice(text);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  it('can be removed', async () => {
-    const { user } = await renderItemDetail({ targetPrice: '85.00' });
+  test('can be removed', async () => {
+    await renderItemDetail({ targetPrice: '85.00' });
 
-    await pressButton(user, /Target price/);
-    await pressButton(user, 'Remove target');
+    await pressButton(/Target price/);
+    await pressButton('Remove target');
 
     expect(await screen.findByText('We’ll tell you when it’s reached')).toBeVisible();
   });

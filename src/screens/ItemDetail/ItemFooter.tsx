@@ -13,7 +13,7 @@ export function ItemFooter({ item }: { item: ItemDetail }) {
   const { t } = useTranslation('item');
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const showError = useErrorToast('item');
+  const showErrorToast = useErrorToast('item');
   const openUrl = useOpenUrl();
   const isOffline = useIsOffline();
   const markBought = useMarkItemBought();
@@ -25,7 +25,7 @@ export function ItemFooter({ item }: { item: ItemDetail }) {
     showToast({
       message: t(isBought ? 'toasts.restored' : 'toasts.bought'),
       // Undo outlives this screen, and the callbacks of `mutate` do not.
-      onUndo: () => inverseChange.mutateAsync(item.id).catch(showError),
+      onUndo: () => inverseChange.mutateAsync(item.id).catch(showErrorToast),
     });
     if (!isBought) {
       navigation.goBack();
@@ -40,7 +40,9 @@ export function ItemFooter({ item }: { item: ItemDetail }) {
         variant="secondary"
         disabled={isOffline}
         pending={markBought.isPending || restore.isPending}
-        onPress={() => change.mutate(item.id, { onSuccess: handleChanged, onError: showError })}
+        onPress={() =>
+          change.mutate(item.id, { onSuccess: handleChanged, onError: showErrorToast })
+        }
         style={styles.button}
       />
       <Button

@@ -13,7 +13,7 @@ export function ItemMenu({ item }: { item: ItemDetail }) {
   const { t } = useTranslation(['item', 'common']);
   const navigation = useNavigation();
   const { shareSheet } = usePlatform();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const isOffline = useIsOffline();
   const showToast = useShowToast();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -54,7 +54,7 @@ export function ItemMenu({ item }: { item: ItemDetail }) {
             label: t('actions.shareLink'),
             icon: 'share-outline',
             onSelect: () =>
-              shareSheet.shareLink({ url: item.url, title: item.title }).catch(showError),
+              shareSheet.shareLink({ url: item.url, title: item.title }).catch(showErrorToast),
           },
           {
             label: t('common:actions.delete'),

@@ -18,7 +18,7 @@ const UNTRACKED_HISTORY: Partial<PriceHistory> = {
   changes: [],
 };
 
-it('summarizes the selected range for screen readers', async () => {
+test('summarizes the selected range for screen readers', async () => {
   const { user } = await renderItemDetail({}, { changes });
   await screen.findByRole('img', { name: /Latest price 80\szł, lowest 80\szł, highest 120\szł/ });
 
@@ -27,7 +27,7 @@ it('summarizes the selected range for screen readers', async () => {
   expect(screen.getByRole('img', { name: /lowest 80\szł, highest 100\szł/ })).toBeVisible();
 });
 
-it('lists each change, newest first', async () => {
+test('lists each change, newest first', async () => {
   await renderItemDetail({}, { changes });
 
   const labels = await screen.findAllByText(/^(Down|Up|Sold out|Back in stock|First price)/);
@@ -41,7 +41,7 @@ it('lists each change, newest first', async () => {
   ]);
 });
 
-it('shows earlier changes on request', async () => {
+test('shows earlier changes on request', async () => {
   const earlierChange = buildPriceChange(90, '110.00');
   const { user } = await renderItemDetail({}, { changes: [earlierChange, ...changes] });
 
@@ -52,7 +52,7 @@ it('shows earlier changes on request', async () => {
 
 const firstChange = buildPriceChange(0, '100.00');
 
-it.each<[string | RegExp, Partial<PriceHistory>]>([
+test.each<[string | RegExp, Partial<PriceHistory>]>([
   [
     'First price recorded. Next check tomorrow.',
     { changes: [firstChange], lastCheckedAt: firstChange.checkedAt },
@@ -74,7 +74,7 @@ it.each<[string | RegExp, Partial<PriceHistory>]>([
   expect(await screen.findByText(text)).toBeVisible();
 });
 
-it('loads the history on retry after an error', async () => {
+test('loads the history on retry after an error', async () => {
   const server = new InMemoryServer();
   const recover = server.fail('GET', '/items/{item_id}/prices');
   const { user } = await renderItemDetail({}, {}, server);
@@ -87,7 +87,7 @@ it('loads the history on retry after an error', async () => {
 });
 
 describe('Check again', () => {
-  it('shows the chart when the price is read', async () => {
+  test('shows the chart when the price is read', async () => {
     const { user } = await renderItemDetail({ priceTracked: false }, UNTRACKED_HISTORY);
 
     await user.press(await screen.findByRole('button', { name: 'Check again' }));
@@ -95,7 +95,7 @@ describe('Check again', () => {
     expect(await screen.findByRole('img', { name: /^Price chart/ })).toBeVisible();
   });
 
-  it('asks for the notification permission and stores the token', async () => {
+  test('asks for the notification permission and stores the token', async () => {
     const { server, user } = await renderItemDetail({ priceTracked: false }, UNTRACKED_HISTORY);
 
     await user.press(await screen.findByRole('button', { name: 'Check again' }));
@@ -105,7 +105,7 @@ describe('Check again', () => {
     );
   });
 
-  it('explains a failure', async () => {
+  test('explains a failure', async () => {
     const { server, user } = await renderItemDetail({ priceTracked: false }, UNTRACKED_HISTORY);
     server.fail('POST', '/items/{item_id}/check', { status: 409, code: 'price_unavailable' });
 

@@ -30,7 +30,7 @@ export function TargetPriceForm({ item, currentPrice, onSaved }: TargetPriceForm
   const saveTarget = (targetPrice: string | null) =>
     updateItem.mutate({ itemId: item.id, changes: { targetPrice } }, { onSuccess: onSaved });
   const canSubmit = !isOffline && !updateItem.isPending;
-  const submit = handleSubmit(({ target }) => canSubmit && saveTarget(target));
+  const submitForm = handleSubmit(({ target }) => canSubmit && saveTarget(target));
   const isRemoving = updateItem.isPending && updateItem.variables.changes.targetPrice === null;
 
   return (
@@ -45,7 +45,7 @@ export function TargetPriceForm({ item, currentPrice, onSaved }: TargetPriceForm
         unit={item.currency}
         inputMode="decimal"
         autoFocus
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       {updateItem.error && (
         <FieldMessage tone="danger" message={getErrorMessage(updateItem.error)} />
@@ -54,7 +54,7 @@ export function TargetPriceForm({ item, currentPrice, onSaved }: TargetPriceForm
         label={t('common:actions.save')}
         disabled={isOffline || isRemoving}
         pending={updateItem.isPending && !isRemoving}
-        onPress={() => submit()}
+        onPress={() => submitForm()}
       />
       {item.targetPrice !== null && (
         <Button

@@ -11,13 +11,13 @@ function renderInbox(alerts: InboxAlert[], server = new InMemoryServer()) {
   return renderApp({ server, path: 'notifications' });
 }
 
-it('explains an empty inbox', async () => {
+test('explains an empty inbox', async () => {
   await renderInbox([]);
 
   expect(await screen.findByText('No notifications yet')).toBeVisible();
 });
 
-it('gives each day one heading', async () => {
+test('gives each day one heading', async () => {
   const yesterday = getTimestampDaysAgo(1);
   await renderInbox([buildAlert(), buildAlert(), buildAlert({ createdAt: yesterday })]);
 
@@ -25,7 +25,7 @@ it('gives each day one heading', async () => {
   expect(screen.getAllByRole('heading', { name: 'Yesterday' })).toHaveLength(1);
 });
 
-it.each<[Partial<InboxAlert>, RegExp]>([
+test.each<[Partial<InboxAlert>, RegExp]>([
   [{}, /^Unread, Price drop, Desk lamp, 80\szł, was 100\szł/],
   [{ reachedTargetPrice: '85.00' }, /^Unread, Target price reached, Desk lamp/],
   [{ kind: 'discount', isRead: true }, /^Confirmed discount, Desk lamp, 80\szł, was 100\szł/],
@@ -36,7 +36,7 @@ it.each<[Partial<InboxAlert>, RegExp]>([
   expect(await screen.findByRole('button', { name })).toBeVisible();
 });
 
-it('opens the item and marks only the tapped alert read', async () => {
+test('opens the item and marks only the tapped alert read', async () => {
   const item = buildItem({ title: 'Road bike' });
   const { server, user } = await renderInbox([
     buildAlert({ itemId: item.id, itemTitle: item.title }),
@@ -50,7 +50,7 @@ it('opens the item and marks only the tapped alert read', async () => {
   expect(server.state.alerts.map(alert => alert.isRead)).toEqual([true, false]);
 });
 
-it('clears the unread marks with Mark all read', async () => {
+test('clears the unread marks with Mark all read', async () => {
   const { user } = await renderInbox([buildAlert(), buildAlert()]);
 
   await user.press(await screen.findByRole('button', { name: 'Mark all read' }));
@@ -60,7 +60,7 @@ it('clears the unread marks with Mark all read', async () => {
   );
 });
 
-it('reports a failed Mark all read', async () => {
+test('reports a failed Mark all read', async () => {
   const { server, user } = await renderInbox([buildAlert()]);
   server.fail('POST', '/alerts/read');
 
@@ -69,7 +69,7 @@ it('reports a failed Mark all read', async () => {
   expect(await screen.findByText('Something went wrong. Please try again.')).toBeVisible();
 });
 
-it('disables Mark all read while offline', async () => {
+test('disables Mark all read while offline', async () => {
   await renderInbox([buildAlert()]);
   await screen.findByRole('button', { name: 'Mark all read' });
 
@@ -78,7 +78,7 @@ it('disables Mark all read while offline', async () => {
   expect(screen.getByRole('button', { name: 'Mark all read' })).toBeDisabled();
 });
 
-it('loads the inbox on retry after an error', async () => {
+test('loads the inbox on retry after an error', async () => {
   const server = new InMemoryServer();
   const recover = server.fail('GET', '/alerts');
   const { user } = await renderInbox([buildAlert()], server);

@@ -82,7 +82,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
 function MarkAllReadButton() {
   const { t } = useTranslation('notifications');
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const isOffline = useIsOffline();
   const markAllRead = useMarkAllAlertsRead();
 
@@ -96,7 +96,7 @@ function MarkAllReadButton() {
       size="small"
       disabled={isOffline}
       pending={markAllRead.isPending}
-      onPress={() => markAllRead.mutate(undefined, { onError: showError })}
+      onPress={() => markAllRead.mutate(undefined, { onError: showErrorToast })}
       style={styles.markAllRead}
     />
   );

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState, useShowToast } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { usePlatform } from '../../services/platform';

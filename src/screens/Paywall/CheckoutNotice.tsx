@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-
 import { FieldMessage } from '../../components';
 import type { CheckoutOutcome } from '../../libs/hooks/useBilling';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { ApiError } from '../../services/apiError';
 
-interface CheckoutNoticeProps {
+type CheckoutNoticeProps = {
   outcome: CheckoutOutcome | undefined;
   error: Error | null;
-}
+};
 
 export function CheckoutNotice({ outcome, error }: CheckoutNoticeProps) {
   const { t } = useTranslation('paywall');

@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
 import { buildProduct } from '../../../test/fakeBilling';
 import { createFakeServices } from '../../../test/fakeServices';
 import { setOffline } from '../../../test/network';

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Header, QueryView, Screen, useShowToast } from '../../components';
 import { useAccount } from '../../libs/hooks/useAccount';
 import { useCountUsage } from '../../libs/hooks/useUsageStatistics';
@@ -14,8 +13,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation('paywall');
   const showToast = useShowToast();
   const countUsage = useCountUsage();
-  const accountResult = useAccount();
-  const { data: account, refetch } = accountResult;
+  const accountQuery = useAccount();
+  const { data: account, refetch } = accountQuery;
   const [wasFree, setWasFree] = useState(false);
   if (account?.plan === 'free' && !wasFree) {
     setWasFree(true);
@@ -43,7 +42,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   }
   return (
     <Screen header={<Header leading="close" />} scrollable>
-      <QueryView query={accountResult} skeleton={<PlanOptionsSkeleton />}>
+      <QueryView query={accountQuery} skeleton={<PlanOptionsSkeleton />}>
         {({ proExpiresAt }) => <AlreadyPro expiresAt={proExpiresAt} />}
       </QueryView>
     </Screen>

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
-
 import { CardFanArtwork } from '../../components';
 import { useItems } from '../../libs/hooks/useItems';
 import { createStyles, radii, shadows } from '../../libs/theme';

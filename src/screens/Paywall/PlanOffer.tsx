@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { Account } from '../../api';
 import { Button, Header, Screen, Text } from '../../components';
 import { useBillingProducts, useCheckout } from '../../libs/hooks/useBilling';
@@ -17,11 +16,11 @@ import { RenewalTerms } from './RenewalTerms';
 export function PlanOffer({ account }: { account: Account }) {
   const { t } = useTranslation('paywall');
   const isOffline = useIsOffline();
-  const productsResult = useBillingProducts();
+  const productsQuery = useBillingProducts();
   const checkout = useCheckout();
   const [period, setPeriod] = useState<BillingProduct['period']>('yearly');
 
-  const products = productsResult.data;
+  const products = productsQuery.data;
   const selectedProduct = products?.find(product => product.period === period) ?? products?.[0];
   const runningAction = checkout.isPending ? checkout.variables.type : null;
   // A second purchase while a payment awaits approval could charge the user twice.
@@ -70,10 +69,10 @@ export function PlanOffer({ account }: { account: Account }) {
           disabled={checkout.isPending}
           onSelect={product => setPeriod(product.period)}
         />
-      ) : productsResult.isLoading ? (
+      ) : productsQuery.isLoading ? (
         <PlanOptionsSkeleton />
       ) : (
-        <PlansUnavailable onRetry={() => productsResult.refetch()} />
+        <PlansUnavailable onRetry={() => productsQuery.refetch()} />
       )}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Badge, Icon, Skeleton, SkeletonGroup, Text, Touchable } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { createStyles, radii, spacing } from '../../libs/theme';
@@ -9,12 +8,12 @@ import type { BillingProduct } from '../../services/platform';
 const OPTION_HEIGHT = 76;
 const MONTHS_PER_YEAR = 12;
 
-interface PlanOptionsProps {
+type PlanOptionsProps = {
   products: BillingProduct[];
   selectedProduct: BillingProduct | undefined;
   disabled: boolean;
-  onSelect(product: BillingProduct): void;
-}
+  onSelect: (product: BillingProduct) => void;
+};
 
 function getMonthlyPrice({ period, price }: BillingProduct): number {
   return period === 'yearly' ? price / MONTHS_PER_YEAR : price;
@@ -41,13 +40,13 @@ export function PlanOptions({ products, selectedProduct, disabled, onSelect }: P
   );
 }
 
-interface PlanOptionProps {
+type PlanOptionProps = {
   product: BillingProduct;
   isBestValue: boolean;
   isSelected: boolean;
   disabled: boolean;
-  onPress(): void;
-}
+  onPress: () => void;
+};
 
 function PlanOption({ product, isBestValue, isSelected, disabled, onPress }: PlanOptionProps) {
   const { t } = useTranslation('paywall');

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Button, Text } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { createStyles, radii, spacing } from '../../libs/theme';
 
-export function PlansUnavailable({ onRetry }: { onRetry(): void }) {
+export function PlansUnavailable({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation(['paywall', 'common']);
   const styles = useStyles();
   const isOffline = useIsOffline();

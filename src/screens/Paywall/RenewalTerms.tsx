@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Text, Touchable } from '../../components';
 import { useOpenLegalPage } from '../../libs/hooks/useOpenLegalPage';
 import { sizes, spacing } from '../../libs/theme';

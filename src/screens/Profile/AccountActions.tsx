@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Button, Sheet } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useSession } from '../../libs/hooks/useSession';

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Button, FieldMessage, Icon, PasswordField, Text } from '../../components';
 import { useDeleteAccount } from '../../libs/hooks/useAccount';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
@@ -21,7 +20,7 @@ export function DeleteAccountForm() {
     resolver: zodResolver(createAccountDeletionSchema(translateAuth)),
     defaultValues: { password: '' },
   });
-  const submit = handleSubmit(({ password }) => deleteAccount.mutate(password));
+  const submitForm = handleSubmit(({ password }) => deleteAccount.mutate(password));
 
   return (
     <View style={styles.form}>
@@ -42,7 +41,7 @@ export function DeleteAccountForm() {
         variant="danger"
         pending={deleteAccount.isPending}
         disabled={isOffline}
-        onPress={() => submit()}
+        onPress={() => submitForm()}
       />
     </View>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Account } from '../../api';
 import { ListRow, OptionSheet } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
@@ -44,7 +43,7 @@ function SubscriptionRow({ expiresAt }: { expiresAt: Date }) {
   const { formatDate } = useFormatters();
   const { billing } = usePlatform();
   const isOffline = useIsOffline();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
 
   return (
     <ListRow
@@ -53,7 +52,7 @@ function SubscriptionRow({ expiresAt }: { expiresAt: Date }) {
       subtitle={t('plan.paidUntil', { date: formatDate(expiresAt) })}
       showChevron
       disabled={isOffline}
-      onPress={() => billing.openManagement().catch(showError)}
+      onPress={() => billing.openManagement().catch(showErrorToast)}
     />
   );
 }

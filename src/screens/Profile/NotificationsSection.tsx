@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import type { Account } from '../../api';
 import { SwitchRow } from '../../components';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';

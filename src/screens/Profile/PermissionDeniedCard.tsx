@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Notice } from '../../components';
 import { spacing } from '../../libs/theme';
 import { usePlatform } from '../../services/platform';

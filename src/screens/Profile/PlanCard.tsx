@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import type { Account } from '../../api';
 import { Avatar, Badge, Button, Text, UsageMeter } from '../../components';
 import { createStyles, radii, spacing } from '../../libs/theme';

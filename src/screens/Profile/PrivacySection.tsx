@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-
 import type { Account } from '../../api';
 import { ListRow, SwitchRow } from '../../components';
 import { useExportAccount } from '../../libs/hooks/useAccount';
@@ -16,7 +15,7 @@ export function PrivacySection({ account }: { account: Account }) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const saveSetting = useSaveSetting();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const openLegalPage = useOpenLegalPage();
   const exportAccount = useExportAccount();
 
@@ -37,7 +36,7 @@ export function PrivacySection({ account }: { account: Account }) {
         accessory={exportAccount.isPending && <ActivityIndicator aria-hidden color={colors.text} />}
         pending={exportAccount.isPending}
         disabled={isOffline}
-        onPress={() => exportAccount.mutate(undefined, { onError: showError })}
+        onPress={() => exportAccount.mutate(undefined, { onError: showErrorToast })}
       />
       <ListRow
         icon="shield-checkmark-outline"

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
 import { buildAccount } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakeServices';
 import { setOffline } from '../../../test/network';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Header, QueryView, Screen } from '../../components';
 import { useAccount } from '../../libs/hooks/useAccount';
 import { spacing } from '../../libs/theme';

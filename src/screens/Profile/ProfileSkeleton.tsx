@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Skeleton, SkeletonGroup } from '../../components';
 import { radii, sizes, spacing } from '../../libs/theme';
 

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-
 import { Text } from '../../components';
 import { spacing } from '../../libs/theme';
 

@@ -3,7 +3,7 @@ import { useErrorToast } from '../../libs/hooks/useErrorToast';
 
 export function useSaveSetting(): (changes: AccountChanges) => void {
   const updateAccount = useUpdateAccount();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   // `mutate` would report only the last of several quick changes.
-  return changes => updateAccount.mutateAsync(changes).catch(showError);
+  return changes => updateAccount.mutateAsync(changes).catch(showErrorToast);
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { SafeAreaView } from 'react-native-safe-area-context';
-
 import { ErrorState } from '../../components';
 import { createStyles } from '../../libs/theme';
 import { clearPersistedQueries } from '../../services/queryCache.service';

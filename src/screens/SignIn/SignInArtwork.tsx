@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-
 import { Icon, Text, type IconName } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { radii, shadows, spacing } from '../../libs/theme';

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Button, EmailField, FieldMessage, PasswordField } from '../../components';
 import { useSignIn } from '../../libs/hooks/useAuth';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
@@ -27,7 +26,7 @@ export function SignInForm() {
   });
 
   const canSubmit = !isOffline && !signIn.isPending;
-  const submit = handleSubmit(credentials => canSubmit && signIn.mutate(credentials));
+  const submitForm = handleSubmit(credentials => canSubmit && signIn.mutate(credentials));
 
   return (
     <View style={styles.form}>
@@ -39,7 +38,12 @@ export function SignInForm() {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <PasswordField control={control} name="password" hideLabel onSubmitEditing={() => submit()} />
+      <PasswordField
+        control={control}
+        name="password"
+        hideLabel
+        onSubmitEditing={() => submitForm()}
+      />
       {signIn.isError && <FieldMessage tone="danger" message={getErrorMessage(signIn.error)} />}
       {signIn.isIdle && expiredEmail !== undefined && (
         <FieldMessage tone="danger" message={t('errors.session_expired')} />
@@ -48,7 +52,7 @@ export function SignInForm() {
         label={signIn.isError ? t('common:actions.retry') : t('signIn.submit')}
         pending={signIn.isPending}
         disabled={isOffline}
-        onPress={() => submit()}
+        onPress={() => submitForm()}
       />
       <Button
         label={t('createAccount.title')}
@@ -66,7 +70,7 @@ export function SignInForm() {
           disabled={!canSubmit}
           onSelect={({ email, password }) => {
             reset({ email, password });
-            submit();
+            submitForm();
           }}
         />
       </View>

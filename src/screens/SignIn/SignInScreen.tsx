@@ -1,7 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-
 import { Logo, Screen, Text } from '../../components';
 import { useHasPendingShare } from '../../libs/hooks/useSharedLinks';
 import { createStyles, radii, spacing } from '../../libs/theme';

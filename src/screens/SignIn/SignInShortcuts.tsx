@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Chip } from '../../components';
 import { spacing } from '../../libs/theme';
 import { usePlatform, type SignInShortcut } from '../../services/platform';
 
-interface SignInShortcutsProps {
+type SignInShortcutsProps = {
   disabled: boolean;
-  onSelect(shortcut: SignInShortcut): void;
-}
+  onSelect: (shortcut: SignInShortcut) => void;
+};
 
 export function SignInShortcuts({ disabled, onSelect }: SignInShortcutsProps) {
   const { signInShortcuts = [] } = usePlatform();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import type { DealStore } from '../../api';
 import { Avatar, Button, IconButton, ListRow, useShowToast } from '../../components';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
@@ -14,7 +13,7 @@ export const STORE_AVATAR_SIZE = 44;
 export function StoreRow({ store }: { store: DealStore }) {
   const { t } = useTranslation('deals');
   const showToast = useShowToast();
-  const showError = useErrorToast('deals');
+  const showErrorToast = useErrorToast('deals');
   const isOffline = useIsOffline();
   const { mutateAsync } = useUpdateStoreFollow();
   // On a compact screen the store's name needs the avatar's space.
@@ -22,7 +21,7 @@ export function StoreRow({ store }: { store: DealStore }) {
   const { followed, hidden, dealCount, name } = store;
 
   const updateFollow = (changes: FollowChanges) =>
-    mutateAsync({ storeId: store.id, changes }).catch(showError);
+    mutateAsync({ storeId: store.id, changes }).catch(showErrorToast);
 
   // Following a hidden store would otherwise change nothing on Deals.
   const toggleFollowed = () =>

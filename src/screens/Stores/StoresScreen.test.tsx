@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { buildStore } from '../../../test/dealFactories';
+import { findButton } from '../../../test/interactions';
 import { setOffline } from '../../../test/network';
 import { renderApp } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server';
@@ -12,10 +12,6 @@ function renderStores(...stores: DealStore[]) {
   const server = new InMemoryServer();
   server.state.stores = stores;
   return renderApp({ server, path: 'stores' });
-}
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
 }
 
 test('groups the stores under Poland and Ukraine', async () => {

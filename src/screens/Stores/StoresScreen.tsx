@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
-
 import type { Country, DealStore } from '../../api';
 import { EmptyState, Header, ListSkeleton, QueryView, Screen, Text } from '../../components';
 import { useStores } from '../../libs/hooks/useStores';

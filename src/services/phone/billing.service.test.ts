@@ -1,6 +1,5 @@
 import { Linking, Platform } from 'react-native';
 import * as iap from 'react-native-iap';
-
 import { PRO_PRODUCT_IDS } from '../proProducts';
 import { StoreBilling } from './billing.service';
 

@@ -1,6 +1,5 @@
 import { Linking, Platform } from 'react-native';
 import * as iap from 'react-native-iap';
-
 import type { Billing, BillingProduct, Purchase, PurchaseOutcome } from '../platform';
 import { PRO_PRODUCT_IDS } from '../proProducts';
 

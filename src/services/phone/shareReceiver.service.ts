@@ -7,12 +7,12 @@ function extractSharedText(share: Share): string | undefined {
 
 export const shareMenuReceiver: ShareReceiver = {
   subscribe(listener) {
-    function deliverShare(share: Share): void {
+    const deliverShare = (share: Share): void => {
       const text = extractSharedText(share);
       if (text) {
         listener(text);
       }
-    }
+    };
 
     const subscription = ShareMenu.addNewShareListener(share => {
       deliverShare(share);

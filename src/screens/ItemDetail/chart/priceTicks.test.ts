@@ -1,6 +1,6 @@
 import { getPriceTicks } from './priceTicks';
 
-it.each([
+test.each([
   [419, 549, [400, 450, 500, 550]],
   [80, 100, [80, 85, 90, 95, 100]],
   [5499, 5899, [5400, 5600, 5800, 6000]],
@@ -9,11 +9,11 @@ it.each([
   expect(getPriceTicks(lowest, highest)).toEqual(expected);
 });
 
-it('centres a flat price', () => {
+test('centres a flat price', () => {
   expect(getPriceTicks(100, 100)).toEqual([96, 98, 100, 102, 104]);
 });
 
-it('gives two to five non-negative ticks that enclose the prices at every magnitude', () => {
+test('gives two to five non-negative ticks that enclose the prices at every magnitude', () => {
   const prices = [0, 0.01, 0.07, 0.99, 1, 12.34, 99.99, 419, 420, 1226, 99999.5, 9999999999.99];
   for (const highest of prices) {
     for (const lowest of prices.filter(price => price <= highest)) {
