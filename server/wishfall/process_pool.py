@@ -16,7 +16,6 @@ from typing import TypeVar, TypeVarTuple
 
 MAX_PROCESS_COUNT = 2
 CALL_TIMEOUT_SECONDS = 30
-# When every core is busy, the event loop and PostgreSQL run first.
 WORKER_NICENESS = 5
 
 Arguments = TypeVarTuple("Arguments")
@@ -50,6 +49,14 @@ def shut_down_process_pool() -> None:
     _get_executor.cache_clear()
 
 
+def lower_priority() -> None:
+    """Let the event loop and PostgreSQL run first when every core is busy.
+
+    On Linux this affects only the calling thread.
+    """
+    os.nice(WORKER_NICENESS)
+
+
 @cache
 def _get_executor() -> ProcessPoolExecutor:
     # Forking a process that has threads and open sockets is unsafe.
@@ -61,7 +68,7 @@ def _get_executor() -> ProcessPoolExecutor:
 def _initialize_worker() -> None:
     # Ctrl-C reaches the whole process group; the parent decides when its workers stop.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
-    os.nice(WORKER_NICENESS)
+    lower_priority()
     threading.Thread(target=_exit_with_parent, daemon=True).start()
 
 
