@@ -14,9 +14,9 @@ from tests.support.factories import insert_user
 from tests.support.fakes import FakeStoreServer, RecordingMailer
 from tests.support.servers import serve_app
 from wishfall.accounts.sessions import start_auth_session
-from wishfall.application import create_app
+from wishfall.application import create_app_without_context
 from wishfall.config import Settings
-from wishfall.context import Dependencies
+from wishfall.context import AppContext, Dependencies
 from wishfall.metadata import load_metadata
 
 PUBLIC_URL = "https://wishfall.example"
@@ -79,11 +79,17 @@ def dependencies(store_server, push_gateway, mailer, receipt_verifiers):
     return Dependencies(store_server.transport, push_gateway, mailer, receipt_verifiers)
 
 
+@pytest.fixture(scope="session")
+def app_without_context():
+    """Shared, because FastAPI takes longer to prepare the routes than most tests take to run."""
+    return create_app_without_context()
+
+
 @pytest.fixture
-async def app(settings, dependencies):
-    app = create_app(settings, dependencies)
-    async with aclosing(app.state.context):
-        yield app
+async def app(app_without_context, settings, dependencies):
+    async with aclosing(AppContext(settings, dependencies)) as context:
+        app_without_context.state.context = context
+        yield app_without_context
 
 
 @pytest.fixture

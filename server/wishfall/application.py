@@ -63,8 +63,8 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     shut_down_process_pool()
 
 
-def create_routes() -> FastAPI:
-    """Create the application without a context, which is enough to export its OpenAPI file."""
+def create_app_without_context() -> FastAPI:
+    """Enough to export the OpenAPI file. Serving a request needs `app.state.context` too."""
     app = FastAPI(
         title="Wishfall",
         version="1.0.0",
@@ -78,14 +78,14 @@ def create_routes() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
-    return app
-
-
-def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
-    app = create_routes()
-    app.state.context = AppContext(settings, dependencies)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(AccessLogMiddleware)
+    return app
+
+
+def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
+    app = create_app_without_context()
+    app.state.context = AppContext(settings, dependencies)
     return app

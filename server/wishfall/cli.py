@@ -5,7 +5,7 @@ from pathlib import Path
 
 import typer
 
-from wishfall.application import create_routes
+from wishfall.application import create_app_without_context
 from wishfall.moderation.commands import commands as moderation_commands
 from wishfall.stores.commands import commands as store_commands
 
@@ -17,7 +17,7 @@ cli.add_typer(moderation_commands, name="moderators", help="Manage the moderator
 @cli.command()
 def export_openapi(output_path: Path) -> None:
     """Write the API's OpenAPI document to OUTPUT_PATH."""
-    output_path.write_text(json.dumps(create_routes().openapi(), indent=2) + "\n")
+    output_path.write_text(json.dumps(create_app_without_context().openapi(), indent=2) + "\n")
 
 
 if __name__ == "__main__":

@@ -11,11 +11,11 @@ from sqlmodel import delete
 from tests.support.factories import PASSWORD, insert_item
 from tests.support.pages import build_image
 from tests.support.responses import get_error
-from wishfall.application import create_routes
+from wishfall.application import create_app_without_context
 from wishfall.body_limit import MAX_BODY_BYTES, MAX_UPLOAD_BYTES
 from wishfall.rate_limits.models import RateLimitWindow
 
-OPENAPI = create_routes().openapi()
+OPENAPI = create_app_without_context().openapi()
 UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
 
 # No parameter or field accepts these.
