@@ -8,11 +8,13 @@ from starlette.types import ASGIApp
 from dev.dependencies import create_dev_dependencies
 from dev.settings import API_PORT, DevSettings
 from wishfall.application import create_app
-from wishfall.logs import configure_logging
+from wishfall.logs import access_logger, configure_logging
 
 
 def create_dev_app() -> ASGIApp:
     configure_logging()
+    # A line per request would bury the printed addresses, mails and errors.
+    access_logger.disabled = True
     # The browser preview runs on Metro's port, which is another origin. Phones need no CORS.
     return CORSMiddleware(
         create_app(DevSettings(), create_dev_dependencies()),

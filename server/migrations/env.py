@@ -7,7 +7,8 @@ from wishfall.config import DatabaseSettings
 from wishfall.database import build_engine_url
 from wishfall.metadata import load_metadata
 
-logging.basicConfig(level=logging.INFO, format="%(message)s")
+logging.basicConfig(format="%(message)s")
+logging.getLogger("alembic.runtime.migration").setLevel(logging.INFO)
 
 engine = create_engine(build_engine_url(DatabaseSettings().database_url))
 with engine.connect() as connection:
