@@ -1,20 +1,14 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import type { Page } from '@playwright/test';
 import { updateAccount } from '../src/api';
 import { dragOnChart } from './support/chart';
-import { SERVER_DIRECTORY, SERVER_ENVIRONMENT } from './support/environment';
+import { runDevCommand } from './support/devCommands';
 import { expect, test } from './support/fixtures';
 import { saveDemoProduct } from './support/saving';
 
 const LAMP = { title: 'Reading lamp', price: 100 };
 
 async function dropPriceAndCheck(url: string, price: number): Promise<void> {
-  await promisify(execFile)(
-    '.venv/bin/python',
-    ['-m', 'dev.drop_price', '--url', url, '--price', String(price)],
-    { cwd: SERVER_DIRECTORY, env: { ...process.env, ...SERVER_ENVIRONMENT } },
-  );
+  await runDevCommand('drop_price', '--url', url, '--price', String(price));
 }
 
 async function waitForLiveConnection(page: Page): Promise<void> {

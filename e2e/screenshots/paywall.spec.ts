@@ -50,4 +50,17 @@ describeVariants(() => {
     await expect(page.getByText(t('paywall:alreadyPro.title'))).toBeVisible();
     await capture('paywall-already-pro');
   });
+
+  test('Paywall loading', async ({ page, openApp, t, capture }) => {
+    await openApp('/profile');
+    const goProButton = page.getByRole('button', { name: t('profile:plan.upgrade') });
+    await expect(goProButton).toBeVisible();
+    await page.evaluate(() => {
+      wishfallDev.billing.products = () => new Promise(() => {});
+    });
+
+    await goProButton.click();
+    await expect(page.getByText(t('paywall:title'))).toBeVisible();
+    await capture('paywall-loading');
+  });
 });

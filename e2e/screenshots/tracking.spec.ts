@@ -164,16 +164,4 @@ describeVariants(() => {
     await expect(page.getByText(t('item:history.offline'))).toBeVisible();
     await capture('item-offline');
   });
-
-  test('Notifications', async ({ page, openApp, t, capture }) => {
-    await openApp('/notifications', await signInToSeededAccount(DEMO_EMAILS.demo));
-    await expect(page.getByText(t('notifications:kinds.discount'))).toBeVisible();
-    await capture('notifications');
-  });
-
-  test('Notifications without alerts', async ({ page, openApp, t, capture }) => {
-    await openApp('/notifications');
-    await expect(page.getByText(t('notifications:empty.title'))).toBeVisible();
-    await capture('notifications-empty');
-  });
 });

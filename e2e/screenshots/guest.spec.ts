@@ -8,9 +8,8 @@ import {
   reserveAsAnotherGuest,
   signInToConsole,
 } from '../support/guest';
-import { describeVariants, expect, test as screenshotTest } from '../support/screenshots';
+import { describeVariants, expect, test } from '../support/webScreenshots';
 
-const DESKTOP = { width: 1280, height: 860 };
 const BIRTHDAY = { date: '2027-02-14', note: 'Cake at six. No pressure, just ideas!' };
 const ITEMS = [
   getDemoStoreUrl('kadrfoto', '/products/instant-camera-onestep'),
@@ -18,19 +17,6 @@ const ITEMS = [
   getDemoStoreUrl('zelenyidim', '/products/cactus-in-clay-pot'),
   getDemoStoreUrl('domowo', '/products/pendant-lamp-lumo'),
 ].map(url => ({ url }));
-
-const test = screenshotTest.extend<{ captureSizes(name: string): Promise<void> }>({
-  // The German and Ukrainian variants exist to check the narrowest layout.
-  captureSizes: async ({ page, viewport, language, capture }, provide) =>
-    provide(async name => {
-      await capture(name);
-      if (language === 'en' && viewport) {
-        await page.setViewportSize(DESKTOP);
-        await capture(`${name}-desktop`);
-        await page.setViewportSize(viewport);
-      }
-    }),
-});
 
 describeVariants(() => {
   test('Guest page: reserving', async ({ page, context, account, captureSizes }) => {
