@@ -32,6 +32,8 @@ test('acceptance 08: 30 days at 100 and a deal at 75 show −25% with "our data"
 
   const card = getFeedCard(page, 'Kids’ chair Balon');
   await expect(card).toContainText(/75\szł.*100\szł/);
+  await expect(card.getByText('−25%', { exact: true })).toBeVisible();
+  await expect(card.getByText('our data', { exact: true })).toBeVisible();
   await card.getByRole('button', { name: '−25% · our data' }).click();
 
   await expect(page.getByText(/each of the 30 days .* the lowest was 100\szł/)).toBeVisible();

@@ -69,6 +69,6 @@ const useStyles = createStyles(colors => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -156,13 +156,13 @@ export const POLISH_PRODUCTS: Record<string, ProductDefinition[]> = {
     { slug: 'road-bike-noc', title: 'Road bike Noc', photo: 'mikkel-bech-748940', price: 5499 },
     {
       slug: 'tennis-balls-set',
-      title: 'Tennis balls Set, 4-pack',
+      title: 'Tennis balls, 4-pack',
       photo: 'ben-hershey-574483',
       price: 29.99,
     },
     {
       slug: 'boxing-gloves-runda',
-      title: 'Boxing gloves Runda, 12 oz',
+      title: 'Boxing gloves Runda',
       photo: 'neonbrand-428982',
       price: 159,
       priorPrice: 229,

@@ -10,7 +10,7 @@ export const UKRAINIAN_PRODUCTS: Record<string, ProductDefinition[]> = {
     },
     {
       slug: 'bonsai-tree',
-      title: 'Bonsai tree, 8 years old',
+      title: 'Ficus bonsai tree',
       photo: 'mark-tegethoff-667351',
       price: 2100,
       priorPrice: 2600,
@@ -30,7 +30,7 @@ export const UKRAINIAN_PRODUCTS: Record<string, ProductDefinition[]> = {
     },
     {
       slug: 'succulent-set',
-      title: 'Succulents & pots, set of 8',
+      title: 'Succulents & clay pots',
       photo: 'annie-spratt-78044',
       price: 980,
       priorPrice: 1200,

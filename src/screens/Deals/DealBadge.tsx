@@ -6,7 +6,7 @@ import { sizes, spacing } from '../../libs/theme';
 import type { Size } from '../../libs/utils/photoFit';
 import { getBadgeKind } from './badgeKind';
 
-const MIN_SINGLE_LINE_PHOTO_WIDTH = 150;
+const MIN_FULL_LABEL_PHOTO_WIDTH = 150;
 
 export type DealBadgeProps = {
   deal: DealCard;
@@ -21,7 +21,8 @@ export function DealBadge({ deal, onExplain, photoSize }: DealBadgeProps) {
   const kind = getBadgeKind(deal);
   const values = { percent: deal.discount?.percent };
   const label = t(`badge.${kind}`, values);
-  const isStacked = kind === 'ourData' && photoSize.width < MIN_SINGLE_LINE_PHOTO_WIDTH;
+  // A feed photo has room only for the percentage, so FeedCard shows "our data" beside it.
+  const isShortened = kind === 'ourData' && photoSize.width < MIN_FULL_LABEL_PHOTO_WIDTH;
 
   return (
     <View style={[styles.frame, photoSize]}>
@@ -32,7 +33,7 @@ export function DealBadge({ deal, onExplain, photoSize }: DealBadgeProps) {
         style={styles.target}
       >
         <Badge
-          label={isStacked ? t('badge.ourDataStacked', values) : label}
+          label={isShortened ? t('badge.store', values) : label}
           tone={deal.discount ? 'photoDiscount' : 'photoNeutral'}
         />
       </Touchable>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Photo, Text } from '../../components';
 import { useFormatters } from '../../libs/hooks/useFormatters';
 import { spacing } from '../../libs/theme';
+import { getBadgeKind } from './badgeKind';
 import { DealBadge, type DealBadgeProps } from './DealBadge';
 import { DealSummary } from './DealSummary';
 import { FEED_PHOTO_SIZE } from './photoSizes';
@@ -22,6 +23,11 @@ export function FeedCard({ deal, onExplain }: Omit<DealBadgeProps, 'photoSize'>)
           {deal.discount && (
             <Text variant="caption" color="textSecondary">
               {t('card.lowest30', { price: formatPrice(deal.discount.lowest30, deal.currency) })}
+            </Text>
+          )}
+          {getBadgeKind(deal) === 'ourData' && (
+            <Text variant="badge" color="accentText">
+              {t('card.ourData')}
             </Text>
           )}
         </View>

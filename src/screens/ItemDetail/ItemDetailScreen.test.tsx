@@ -86,7 +86,7 @@ describe('deletion', () => {
     await openDeletionDialog();
 
     expect(
-      screen.getByText(/It will also be removed from: “Birthday”, “Wedding”\.$/),
+      screen.getByText(/It will also be removed from “Birthday”, “Wedding”\.$/),
     ).toBeOnTheScreen();
   });
 

@@ -37,6 +37,7 @@
   --success: #157f3d;
   --success-surface: #e6f6ec;
   --danger: #c62828;
+  --danger-surface: #fdecec;
   --radius-small: 12px;
   --radius-large: 16px;
   --radius-pill: 999px;
@@ -56,6 +57,7 @@
     --success: #5bd68a;
     --success-surface: #16301f;
     --danger: #ff8a80;
+    --danger-surface: #3b1d1b;
   }
 }
 
@@ -142,6 +144,10 @@ textarea {
 .narrow {
   max-width: 420px;
   margin: 4vh auto 0;
+}
+
+.narrow h1 + p {
+  margin-top: 8px;
 }
 
 .stack {

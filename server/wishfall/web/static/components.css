@@ -81,6 +81,7 @@
 
 .badge-danger,
 .notice-danger {
+  background: var(--danger-surface);
   color: var(--danger);
 }
 
