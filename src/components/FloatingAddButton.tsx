@@ -18,9 +18,10 @@ export function FloatingAddButton({ label, onPress, disabled }: FloatingAddButto
 }
 
 const useStyles = createStyles(colors => ({
-  // Keeps the list from showing through the button when it is pressed or disabled.
+  // Keeps the list from showing through a pressed or disabled button, and outlines it on a photo.
   backing: {
     alignSelf: 'flex-end',
+    padding: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.background,
     boxShadow: shadows.floating,
