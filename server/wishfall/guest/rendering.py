@@ -1,6 +1,6 @@
 """Renders the guest page in the guest's language."""
 
-from functools import cache, lru_cache, partial
+from functools import cache, partial
 from pathlib import Path
 
 from babel.dates import format_date
@@ -8,7 +8,7 @@ from fastapi.responses import HTMLResponse
 from markupsafe import Markup
 
 from wishfall.events.models import MAX_GUEST_NAME_LENGTH, Event
-from wishfall.guest.content import GiftCard, PageContent
+from wishfall.guest.content import PageContent
 from wishfall.localization import BABEL_LOCALES, Locale, MessageCatalog
 from wishfall.media.schemas import build_photo
 from wishfall.moderation.models import MAX_REPORT_TEXT_LENGTH, ReportReason
@@ -54,23 +54,6 @@ def _render_dialogs(locale: Locale) -> Markup:
     return render_fragment("guest/dialogs.html", values)
 
 
-# The guests of an event request the same cards. The key holds every value that a card shows, so
-# an entry is never stale.
-@lru_cache(maxsize=2048)
-def _render_gift_card(
-    locale: Locale, gift: GiftCard, *, accepts_reservations: bool, is_lazy: bool
-) -> Markup:
-    values = {
-        "translate": partial(MESSAGES.translate, locale),
-        "gift": gift,
-        # A relative URL satisfies `img-src 'self'` under every host name that reaches the server.
-        "photo": build_photo("", gift.photo),
-        "accepts_reservations": accepts_reservations,
-        "is_lazy": is_lazy,
-    }
-    return render_fragment("guest/gift_card.html", values)
-
-
 def _format_subtitle(event: Event, locale: Locale) -> str:
     occasion = MESSAGES.translate(locale, f"occasion.{event.occasion}")
     if event.date is None:
@@ -95,7 +78,8 @@ def render_event_page(content: PageContent, locale: Locale, public_url: str) -> 
         "subtitle": _format_subtitle(content.event, locale) if content.event else "",
         "public_url": public_url,
         "cover_photo": build_photo(public_url, content.cover_photo),
-        "render_gift_card": partial(_render_gift_card, locale),
+        # A relative URL satisfies `img-src 'self'` under every host name that reaches the server.
+        "build_relative_photo": partial(build_photo, ""),
         "render_dialogs": partial(_render_dialogs, locale),
     }
     return render_page("guest/event.html", values, locale=locale)

@@ -33,9 +33,7 @@
 </div>
 
 <ul class="gifts">
-  {% for gift in page.gifts %}
-  {{ render_gift_card(gift, accepts_reservations=page.accepts_reservations, is_lazy=loop.index > 4) }}
-  {% endfor %}
+  {% include "guest/gift_cards.html" %}
 </ul>
 {% else %}
 {{ empty_state("gift", translate("noGifts.title"), translate("noGifts.text")) }}
