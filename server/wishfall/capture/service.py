@@ -39,7 +39,6 @@ async def capture_preview(
 
 
 def _build_preview(user_id: UUID, capture: Capture, store: Store) -> Preview:
-
     preview = Preview(
         user_id=user_id, url=capture.url, failure=capture.failure, title=capture.product.title
     )
