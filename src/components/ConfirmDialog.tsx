@@ -41,7 +41,13 @@ export function ConfirmDialog({
   const styles = useStyles();
 
   return (
-    <Overlay visible={visible} label={title} placement="center" onRequestClose={onCancel} onClosed={onClosed}>
+    <Overlay
+      visible={visible}
+      label={title}
+      placement="center"
+      onRequestClose={onCancel}
+      onClosed={onClosed}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.dialog}

@@ -20,12 +20,7 @@ export function OfflineBanner() {
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="background" />
-      <Text
-        variant="label"
-        color="background"
-        role="status"
-        style={styles.message}
-      >
+      <Text variant="label" color="background" role="status" style={styles.message}>
         {t('offline.banner')}
       </Text>
     </View>

@@ -45,9 +45,7 @@ export function Screen({
         {!fullBleed && <OfflineBanner />}
         <View style={styles.fill}>
           {scrollable ? (
-            <FormScrollView
-              contentContainerStyle={[styles.scrollContent, contentStyle]}
-            >
+            <FormScrollView contentContainerStyle={[styles.scrollContent, contentStyle]}>
               {children}
             </FormScrollView>
           ) : (
